@@ -1,0 +1,30 @@
+import { model, Schema } from 'mongoose';
+import { uuidField } from './fields.ts';
+
+export interface BlockRecord {
+  _id: string;
+  blockerId: string;
+  blockedId: string;
+  /** Set when the block was made from a date, whose partner is never named. */
+  dateId: string | null;
+  createdAt: Date;
+  /** A lifted block stays stored, so that the two are never paired. */
+  liftedAt: Date | null;
+}
+
+const schema = new Schema<BlockRecord>(
+  {
+    _id: uuidField,
+    blockerId: { type: String, required: true },
+    blockedId: { type: String, required: true },
+    dateId: { type: String, default: null },
+    createdAt: { type: Date, required: true },
+    liftedAt: { type: Date, default: null },
+  },
+  { versionKey: false },
+);
+
+schema.index({ blockerId: 1, blockedId: 1 });
+schema.index({ blockedId: 1 });
+
+export const Block = model<BlockRecord>('Block', schema);

@@ -1,0 +1,55 @@
+import type { OwnProfile } from '@audio-dating/contracts/profile';
+import { model, Schema } from 'mongoose';
+
+export interface ProfileRecord extends OwnProfile {
+  /** The member's id. */
+  _id: string;
+  /** The city's centre and time zone. */
+  lat?: number;
+  lng?: number;
+  timeZone?: string;
+  /** `hobbies` in the form in which they are compared. */
+  hobbyKeys: string[];
+  photoPreview: string | null;
+  scamWarning: boolean;
+  /** Copied from the account by `refreshListing`, so that Discover and pairing read one indexed document. */
+  birthDate?: string;
+  /** Active, verified and complete: fit for Happy Hour and Discover. Kept by `refreshListing`. */
+  listed: boolean;
+  updatedAt: Date;
+}
+
+const part = { _id: false };
+
+const schema = new Schema<ProfileRecord>(
+  {
+    _id: String,
+    firstName: String,
+    gender: String,
+    seeking: [String],
+    ageMin: Number,
+    ageMax: Number,
+    cityId: String,
+    city: String,
+    lat: Number,
+    lng: Number,
+    timeZone: String,
+    photoKeys: [String],
+    photoPreview: { type: String, default: null },
+    voiceIntroKey: { type: String, default: null },
+    voiceIntroSec: { type: Number, default: 0 },
+    whatMatters: { type: String, default: '' },
+    hobbies: [String],
+    hobbyKeys: [String],
+    prompts: [new Schema({ question: String, answer: String }, part)],
+    songs: [new Schema({ title: String, artist: String, link: String }, part)],
+    shows: [new Schema({ kind: String, title: String, summary: String }, part)],
+    scamWarning: { type: Boolean, default: false },
+    birthDate: String,
+    listed: { type: Boolean, default: false },
+    updatedAt: Date,
+  },
+  { versionKey: false },
+);
+
+export const Profile = model<ProfileRecord>('Profile', schema);

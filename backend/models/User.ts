@@ -1,0 +1,34 @@
+import { ACCOUNT_STATUSES, type AccountNotice, type AccountStatus } from '@audio-dating/contracts/account';
+import { model, Schema } from 'mongoose';
+import { uuidField } from './fields.ts';
+
+export interface UserRecord {
+  _id: string;
+  /** The normalised email address. */
+  authId: string;
+  /** `YYYY-MM-DD`, a calendar date that no time zone shifts. */
+  birthDate: string | null;
+  ageRefused: boolean;
+  status: AccountStatus;
+  notice: AccountNotice | null;
+  verified: boolean;
+  demo: boolean;
+  createdAt: Date;
+}
+
+const schema = new Schema<UserRecord>(
+  {
+    _id: uuidField,
+    authId: { type: String, required: true, unique: true },
+    birthDate: { type: String, default: null },
+    ageRefused: { type: Boolean, default: false },
+    status: { type: String, enum: ACCOUNT_STATUSES, default: 'active' },
+    notice: { type: new Schema({ kind: String, reason: String }, { _id: false }), default: null },
+    verified: { type: Boolean, default: false },
+    demo: { type: Boolean, default: false },
+    createdAt: { type: Date, required: true },
+  },
+  { versionKey: false },
+);
+
+export const User = model<UserRecord>('User', schema);

@@ -1,0 +1,5 @@
+import type { Context } from '../context.ts';
+
+export function defineMediaJobs(ctx: Context): void {
+  /* SEAM safety */
+}

@@ -1,0 +1,30 @@
+import type { ApiError } from '@audio-dating/contracts/api';
+import type { Schema } from 'joi';
+
+/** A request that the rules turn down. Its message is shown to the member, over HTTP and the socket alike. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly field?: string,
+  ) {
+    super(message);
+  }
+
+  toJSON(): ApiError {
+    return { code: this.code, message: this.message, field: this.field };
+  }
+}
+
+/** One answer for "does not exist" and "is not yours", so that an id tells nothing. */
+export function notFound(what: string): Refusal {
+  return new Refusal(404, 'not_found', `This ${what} isn't available.`);
+}
+
+/** The cleaned value of outside input, or a refusal that names the field. Unknown fields are refused. */
+export function parse<Value>(schema: Schema<Value>, input: unknown): Value {
+  const { value, error } = schema.required().validate(input, { errors: { wrap: { label: false } } });
+  if (error) throw new Refusal(400, 'invalid', error.message, error.details[0]?.path.join('.') || undefined);
+  return value;
+}

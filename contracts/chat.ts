@@ -1,0 +1,3 @@
+export interface ChatEvents {
+  'match:created': { matchId: string };
+}

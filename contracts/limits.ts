@@ -1,0 +1,50 @@
+/** The product's limits and durations. App and server both read them from here. */
+
+export const AGE = { min: 18, max: 99 } as const;
+
+/** Text limits, in characters as people see them. */
+export const TEXT = {
+  firstNameMin: 2,
+  firstName: 30,
+  hobby: 30,
+  promptAnswer: 200,
+  whatMatters: 300,
+  showSummary: 300,
+  message: 1000,
+  reportNote: 500,
+} as const;
+
+/** The most items of each kind on a profile. */
+export const COUNT = { photos: 6, hobbies: 10, prompts: 3, songs: 5, shows: 5 } as const;
+
+export const VOICE = { introMinSec: 5, introMaxSec: 60, messageMaxSec: 90 } as const;
+
+export const DATE = {
+  lengthSec: 180,
+  revealSec: 60,
+  /** Packets must flow both ways this soon after pairing, or it was not a date. */
+  connectSec: 5,
+  /** Two people whose date never connected are kept apart for this long. */
+  retryPairSec: 120,
+  reconnectSec: 15,
+  /** A page that said it is closing has this long to prove that it was only reloading. */
+  reloadSec: 5,
+  /** Whoever leaves sooner than this can only Pass. */
+  earlyLeaveSec: 30,
+  /** A report sheet left open for this long after the end cancels the Reveal. */
+  reportSheetSec: 60,
+} as const;
+
+export const QUEUE = {
+  /** Each time a member's early leaves in one Happy Hour reach this count, they wait before the next date. */
+  earlyLeavesBeforeWait: 3,
+  cooldownSec: 300,
+  /** A member left unpaired for this long is told that nobody waiting fits. */
+  nobodyFitsSec: 8,
+} as const;
+
+export const ROOM = { aloneSec: 600 } as const;
+
+export const SIGN_IN_CODE = { digits: 6, validSec: 600, tries: 5 } as const;
+
+export const SAFETY = { reportsToSuspend: 5, reportWindowDays: 7, eraseWithinDays: 30 } as const;

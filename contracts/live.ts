@@ -1,0 +1,125 @@
+import type { IsoTime } from './api.ts';
+import type { PublicProfile } from './profile.ts';
+
+export type Decision = 'match' | 'pass';
+
+/**
+ * The reason in `date:ended`. `ended` hides a report, block, ban or deletion; `void` is a pairing that never
+ * became a date.
+ */
+export type EndedReason = 'timeout' | 'leftA' | 'leftB' | 'dropped' | 'ended' | 'void';
+
+/** How a date ended, from one member's side. */
+export type Ending = 'timeout' | 'youLeft' | 'theyLeft' | 'dropped';
+
+/** What happened just before the member came back to the queue or to Home. */
+export type LiveNotice = 'noMatch' | 'couldNotConnect' | 'happyHourClosed' | 'roomEnded';
+
+/** What the member knows about one end of a call. */
+export interface CallSide {
+  muted: boolean;
+  /** A phone call or another app has the microphone. */
+  interrupted: boolean;
+  weak: boolean;
+  /** Set while contact is lost: when the call gives up on them. */
+  reconnectBy: IsoTime | null;
+}
+
+/** The match on the other end of an audio room. */
+export interface RoomPartner {
+  userId: string;
+  firstName: string;
+  photoKey: string | null;
+}
+
+export interface RoomInvite {
+  matchId: string;
+  roomId: string;
+  from: RoomPartner;
+}
+
+/** Only `reveal` and `matched` hold a profile, so nothing earlier can show one. */
+export type LivePhase =
+  | { phase: 'idle'; notice: LiveNotice | null }
+  | {
+      phase: 'queued';
+      joinedAt: IsoTime;
+      notice: LiveNotice | null;
+      nobodyFits: boolean;
+      /** After too many early leaves the member keeps a place but is not paired until then. */
+      cooldownUntil: IsoTime | null;
+    }
+  | {
+      phase: 'onDate';
+      dateId: string;
+      roomId: string;
+      startedAt: IsoTime;
+      endsAt: IsoTime;
+      /** Whether packets have flowed both ways. Leaving before that shows no profile. */
+      flowing: boolean;
+      /** Counts up from a random number; the conversation starter is this modulo their count. */
+      starter: number;
+      reportSheetOpen: boolean;
+      you: CallSide;
+      partner: CallSide;
+    }
+  /** The date is over with no Reveal, or with none yet because a report sheet is open. */
+  | { phase: 'ended'; dateId: string; reportSheetOpen: boolean }
+  | {
+      phase: 'reveal';
+      dateId: string;
+      ending: Ending;
+      profile: PublicProfile;
+      decideBy: IsoTime;
+      canMatch: boolean;
+      /** A Pass leaves this phase, so only Match is ever seen here. */
+      decision: 'match' | null;
+    }
+  | { phase: 'matched'; dateId: string; matchId: string; profile: PublicProfile }
+  | {
+      phase: 'inRoom';
+      matchId: string;
+      roomId: string;
+      startedAt: IsoTime;
+      with: RoomPartner;
+      you: CallSide;
+      /** Null while the member is alone. */
+      partner: CallSide | null;
+    };
+
+export type LiveState = LivePhase & {
+  serverNow: IsoTime;
+  /** `elsewhere` when another device holds the live seat. Dialling a line takes the seat. */
+  seat: 'here' | 'elsewhere';
+  /** The line that the server holds for the member. Queued, on a date or in a room, any other must be redialled. */
+  lineId: string | null;
+  /** An audio room waiting for the member. Never shown during a date. */
+  invite: RoomInvite | null;
+};
+
+/** `GET /happy-hour`: the session that is open, or else the next. */
+export interface HappyHour {
+  open: boolean;
+  startsAt: IsoTime;
+  /** Null where Happy Hour is held open all the time. */
+  endsAt: IsoTime | null;
+  serverNow: IsoTime;
+}
+
+/** An item of `GET /dates`. It never says who. */
+export interface RecentDate {
+  dateId: string;
+  startedAt: IsoTime;
+  durationSec: number;
+  reported: boolean;
+  blocked: boolean;
+}
+
+/** A region's daily Happy Hour, as `HH:mm` in its own time zone. The region `default` serves all without one. */
+export interface HappyHourSchedule {
+  region: string;
+  start: string;
+  end: string;
+  /** 1 is Monday. */
+  weekdays: number[];
+}

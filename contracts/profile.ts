@@ -1,0 +1,60 @@
+export const GENDERS = ['woman', 'man', 'nonbinary'] as const;
+export type Gender = (typeof GENDERS)[number];
+
+export interface Prompt {
+  question: string;
+  answer: string;
+}
+
+export interface Song {
+  title: string;
+  artist: string;
+  link?: string;
+}
+
+export interface Show {
+  kind: 'movie' | 'tv';
+  title: string;
+  summary: string;
+}
+
+/** What a member writes about themselves, and others read. */
+export interface ProfileContent {
+  photoKeys: string[];
+  voiceIntroKey: string | null;
+  voiceIntroSec: number;
+  whatMatters: string;
+  hobbies: string[];
+  prompts: Prompt[];
+  songs: Song[];
+  shows: Show[];
+}
+
+/** A profile as one viewer sees it, at Reveal, in Discover or from a match. */
+export interface PublicProfile extends ProfileContent {
+  userId: string;
+  firstName: string;
+  age: number;
+  gender: Gender;
+  city: string;
+  /** Those of `hobbies` that the viewer has too, spelled as in `hobbies`. */
+  sharedHobbies: string[];
+  /** A tiny `data:` image of the first photo, shown until the photo itself arrives. */
+  photoPreview: string | null;
+  scamWarning: boolean;
+  demo: boolean;
+}
+
+/** A member's own profile. Onboarding fills it one step at a time. */
+export interface OwnProfile extends ProfileContent {
+  firstName?: string;
+  gender?: Gender;
+  seeking: Gender[];
+  ageMin?: number;
+  ageMax?: number;
+  cityId?: string;
+  city?: string;
+}
+
+/** The body of `PATCH /me/profile`. */
+export type ProfilePatch = Partial<Omit<OwnProfile, 'city' | 'voiceIntroSec'>>;

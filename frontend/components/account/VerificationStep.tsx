@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function VerificationStep(props: { onDone(): void }): ReactNode {
+  return null; /* SEAM accounts */
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function PromptsStep(props: { onDone(): void }): ReactNode {
+  return null; /* SEAM profile */
+}

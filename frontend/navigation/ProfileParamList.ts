@@ -1,0 +1,9 @@
+export type ProfileParamList = {
+  EditPhotos: undefined;
+  EditVoiceIntro: undefined;
+  EditBasics: undefined;
+  EditPreferences: undefined;
+  EditHobbies: undefined;
+  EditPrompts: undefined;
+  EditWhatMatters: undefined;
+};

@@ -1,0 +1,4 @@
+export type SafetyParamList = {
+  RecentDates: undefined;
+  BlockedList: undefined;
+};

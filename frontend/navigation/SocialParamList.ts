@@ -1,0 +1,5 @@
+export type SocialParamList = {
+  ProfileView: { userId: string };
+  Chat: { matchId: string; record?: boolean };
+  NotificationSettings: undefined;
+};

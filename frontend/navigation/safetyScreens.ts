@@ -1,0 +1,7 @@
+import type { SafetyParamList } from './SafetyParamList';
+import type { ScreenTable } from './screenTable';
+
+export const safetyScreens: ScreenTable<SafetyParamList> = {
+  RecentDates: () => null, // SEAM safety
+  BlockedList: () => null, // SEAM safety
+};

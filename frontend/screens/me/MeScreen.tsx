@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function MeScreen(): ReactNode {
+  return null; /* SEAM profile */
+}
