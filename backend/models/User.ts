@@ -13,6 +13,7 @@ export interface UserRecord {
   notice: AccountNotice | null;
   verified: boolean;
   demo: boolean;
+  termsAcceptedAt: Date | null;
   createdAt: Date;
 }
 
@@ -26,6 +27,7 @@ const schema = new Schema<UserRecord>(
     notice: { type: new Schema({ kind: String, reason: String }, { _id: false }), default: null },
     verified: { type: Boolean, default: false },
     demo: { type: Boolean, default: false },
+    termsAcceptedAt: { type: Date, default: null },
     createdAt: { type: Date, required: true },
   },
   { versionKey: false },

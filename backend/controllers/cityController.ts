@@ -1,0 +1,16 @@
+import type { Page } from '@audio-dating/contracts/api';
+import type { City } from '@audio-dating/contracts/city';
+import { citySearchSchema, positionSchema } from '@audio-dating/contracts/citySchemas';
+import { nearestCity, searchCities } from '../services/cities/cities.ts';
+import { parse, Refusal } from '../services/refusal.ts';
+import type { MemberCall } from './controller.ts';
+
+export function getCities({ req }: MemberCall): Page<City> {
+  return { items: searchCities(parse(citySearchSchema, req.query).q) };
+}
+
+export function getNearestCity({ req }: MemberCall): City {
+  const city = nearestCity(parse(positionSchema, req.query));
+  if (!city) throw new Refusal(404, 'no_city_near', "We couldn't find a city near you. Type one instead.");
+  return city;
+}

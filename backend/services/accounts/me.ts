@@ -1,0 +1,28 @@
+import type { Me } from '@audio-dating/contracts/account';
+import { ageAt } from '@audio-dating/contracts/age';
+import { Profile } from '../../models/Profile.ts';
+import { User } from '../../models/User.ts';
+import type { Context } from '../context.ts';
+import { missingFor } from '../profiles/listing.ts';
+import { toOwnProfile } from '../profiles/views.ts';
+import { isStaff, signedOut } from './sessions.ts';
+
+export async function meFor(ctx: Context, userId: string): Promise<Me> {
+  const [user, profile] = await Promise.all([User.findById(userId).lean(), Profile.findById(userId).lean()]);
+  if (!user) throw signedOut();
+  return {
+    id: user._id,
+    status: user.status,
+    verified: user.verified,
+    profile: profile && toOwnProfile(profile),
+    missing: missingFor(user, profile),
+    age: user.birthDate ? ageAt(user.birthDate, ctx.clock.now()) : null,
+    ageRefused: user.ageRefused,
+    notice: user.notice && { kind: user.notice.kind, reason: user.notice.reason },
+    staff: isStaff(ctx, user),
+    demo: user.demo,
+    email: user.authId,
+    termsAccepted: Boolean(user.termsAcceptedAt),
+    verificationPending: false,
+  };
+}

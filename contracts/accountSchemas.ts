@@ -1,0 +1,56 @@
+import Joi from 'joi';
+import { SIGN_IN_CODE } from './limits.ts';
+
+const EARLIEST_BIRTH_DATE = '1900-01-01';
+
+const email = Joi.string()
+  .trim()
+  .lowercase()
+  .normalize('NFKC')
+  .email({ tlds: { allow: false } })
+  .required()
+  .label('Email')
+  .messages({
+    'string.empty': 'Enter your email address.',
+    'string.email': 'Enter an email address like name@example.com.',
+  });
+
+const code = Joi.string()
+  .normalize('NFKC')
+  .replace(/[\s-]/g, '')
+  .pattern(new RegExp(`^\\d{${SIGN_IN_CODE.digits}}$`))
+  .required()
+  .label('Code')
+  .messages({
+    'string.empty': 'Enter the code from the email.',
+    'string.pattern.base': `The code has ${SIGN_IN_CODE.digits} digits.`,
+  });
+
+/** `Date` rolls 30 February into March, so a real day is one that comes back unchanged. */
+function isCalendarDate(text: string): boolean {
+  return new Date(`${text}T00:00:00Z`).toJSON()?.slice(0, 10) === text;
+}
+
+export const codeRequestSchema = Joi.object<{ email: string }>({ email });
+
+export const codeEntrySchema = Joi.object<{ email: string; code: string }>({ email, code });
+
+export const birthDateSchema = Joi.object<{ birthDate: string }>({
+  birthDate: Joi.string()
+    .trim()
+    .custom((text: string, helpers) => {
+      if (!isCalendarDate(text)) return helpers.error('birthDate.unreal');
+      return text < EARLIEST_BIRTH_DATE ? helpers.error('birthDate.early') : text;
+    })
+    .required()
+    .label('Birth date')
+    .messages({
+      'string.empty': 'Choose your birth date.',
+      'birthDate.unreal': 'Birth date must be a real day, written as YYYY-MM-DD.',
+      'birthDate.early': 'That birth date is too long ago. Check the year.',
+    }),
+});
+
+export const verifiedSchema = Joi.object<{ verified: boolean }>({
+  verified: Joi.boolean().strict().required(),
+});
