@@ -58,3 +58,6 @@ export interface OwnProfile extends ProfileContent {
 
 /** The body of `PATCH /me/profile`. */
 export type ProfilePatch = Partial<Omit<OwnProfile, 'city' | 'voiceIntroSec'>>;
+
+/** Limits on the profile's one-line texts, in characters as people see them. */
+export const LINE = { question: 120, title: 100, artist: 100 } as const;

@@ -14,6 +14,7 @@ export interface ProfileRecord extends OwnProfile {
   scamWarning: boolean;
   /** Copied from the account by `refreshListing`, so that Discover and pairing read one indexed document. */
   birthDate?: string;
+  demo: boolean;
   /** Active, verified and complete: fit for Happy Hour and Discover. Kept by `refreshListing`. */
   listed: boolean;
   updatedAt: Date;
@@ -46,6 +47,7 @@ const schema = new Schema<ProfileRecord>(
     shows: [new Schema({ kind: String, title: String, summary: String }, part)],
     scamWarning: { type: Boolean, default: false },
     birthDate: String,
+    demo: { type: Boolean, default: false },
     listed: { type: Boolean, default: false },
     updatedAt: Date,
   },

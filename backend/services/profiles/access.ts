@@ -1,10 +1,74 @@
+import { ageAt } from '@audio-dating/contracts/age';
+import { fitEachOther, type Preferences } from '@audio-dating/contracts/preferences';
+import { BlindDate } from '../../models/BlindDate.ts';
+import { Block } from '../../models/Block.ts';
+import { orderedPair } from '../../models/fields.ts';
+import { Match } from '../../models/Match.ts';
+import { Profile, type ProfileRecord } from '../../models/Profile.ts';
+import { Report } from '../../models/Report.ts';
+import { User } from '../../models/User.ts';
 import type { Context } from '../context.ts';
+
+const PREFERENCE_FIELDS = ['gender', 'birthDate', 'seeking', 'ageMin', 'ageMax'] as const;
+
+/** Who a member is and whom they seek, or null while onboarding has not asked it all. */
+export function preferencesOf(
+  { gender, birthDate, seeking, ageMin, ageMax }: Pick<ProfileRecord, (typeof PREFERENCE_FIELDS)[number]>,
+  now: Date,
+): Preferences | null {
+  if (!gender || !birthDate || !ageMin || !ageMax) return null;
+  return { gender, age: ageAt(birthDate, now), seeking, ageMin, ageMax };
+}
 
 /** A block in force or a report from their date, in either direction. */
 export async function keptApart(one: string, other: string): Promise<boolean> {
-  throw new Error('SEAM profile');
+  const found = await Promise.all([
+    Block.exists({
+      $or: [
+        { blockerId: one, blockedId: other },
+        { blockerId: other, blockedId: one },
+      ],
+      liftedAt: null,
+    }),
+    Report.exists({
+      $or: [
+        { reporterId: one, reportedId: other },
+        { reporterId: other, reportedId: one },
+      ],
+      dateId: { $ne: null },
+    }),
+  ]);
+  return found.some(Boolean);
 }
+
+async function showsInDiscover(viewerId: string, subjectId: string, now: Date): Promise<boolean> {
+  const [viewer, subject] = await Promise.all([
+    Profile.findById(viewerId).select(PREFERENCE_FIELDS).lean(),
+    Profile.findOne({ _id: subjectId, listed: true }).select(PREFERENCE_FIELDS).lean(),
+  ]);
+  if (!subject) return false;
+  const mine = viewer && preferencesOf(viewer, now);
+  const theirs = preferencesOf(subject, now);
+  if (mine && theirs && fitEachOther(mine, theirs)) return true;
+  return false; // SEAM profile
+}
+
 /** The one rule of who may see whom: never when kept apart; else through an open Reveal, a match or Discover. */
 export async function canSee(ctx: Context, viewerId: string, subjectId: string): Promise<boolean> {
-  throw new Error('SEAM profile');
+  if (viewerId === subjectId) return true;
+  const now = ctx.clock.now();
+  const pair = orderedPair(viewerId, subjectId);
+  const [active, apart, reveal, match] = await Promise.all([
+    User.find({ _id: { $in: [viewerId, subjectId] }, status: 'active' })
+      .select('verified')
+      .lean(),
+    keptApart(viewerId, subjectId),
+    BlindDate.exists({ ...pair, phase: 'reveal', decideBy: { $gt: now } }),
+    Match.findOne(pair).select('unmatchedAt').lean(),
+  ]);
+  if (active.length < 2 || apart) return false;
+  if (reveal) return true;
+  if (match) return !match.unmatchedAt;
+  const mayBrowse = active.some((user) => user._id === viewerId && user.verified);
+  return mayBrowse && showsInDiscover(viewerId, subjectId, now);
 }

@@ -1,12 +1,33 @@
 import type { Missing } from '@audio-dating/contracts/account';
-import type { ProfileRecord } from '../../models/Profile.ts';
-import type { UserRecord } from '../../models/User.ts';
+import { VOICE } from '@audio-dating/contracts/limits';
+import { Profile, type ProfileRecord } from '../../models/Profile.ts';
+import { User, type UserRecord } from '../../models/User.ts';
 import type { Context } from '../context.ts';
 
+/** What keeps a member out of Happy Hour and Discover, in the order in which onboarding asks. */
 export function missingFor(user: UserRecord, profile: ProfileRecord | null): Missing[] {
-  throw new Error('SEAM profile');
+  const has: Record<Missing, unknown> = {
+    birthDate: user.birthDate && !user.ageRefused,
+    firstName: profile?.firstName,
+    gender: profile?.gender,
+    seeking: profile?.seeking.length,
+    ageRange: profile?.ageMin && profile.ageMax,
+    city: profile?.cityId,
+    photo: profile?.photoKeys.length,
+    voiceIntro: profile?.voiceIntroKey && profile.voiceIntroSec >= VOICE.introMinSec,
+    verification: user.verified,
+  };
+  return (Object.keys(has) as Missing[]).filter((need) => !has[need]);
 }
-/** Brings `Profile.listed` and `birthDate` up to date. Call it after any change to the account or profile. */
+
+/** Brings `Profile.listed`, `birthDate` and `demo` up to date. Call it after any change to the account or profile. */
 export async function refreshListing(ctx: Context, userId: string): Promise<void> {
-  throw new Error('SEAM profile');
+  const [user, profile] = await Promise.all([User.findById(userId).lean(), Profile.findById(userId).lean()]);
+  if (!user || !profile) return;
+  const listed = user.status === 'active' && missingFor(user, profile).length === 0;
+  const { birthDate, demo } = user;
+  if (profile.listed === listed && (profile.birthDate ?? null) === birthDate && profile.demo === demo) return;
+  await Profile.updateOne({ _id: userId }, { listed, birthDate, demo });
+  // Reading again corrects this write if, say, a ban landed while it was on its way.
+  await refreshListing(ctx, userId);
 }

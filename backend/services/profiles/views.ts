@@ -1,19 +1,51 @@
-import type { OwnProfile, PublicProfile } from '@audio-dating/contracts/profile';
-import type { ProfileRecord } from '../../models/Profile.ts';
+import { ageAt } from '@audio-dating/contracts/age';
+import type { OwnProfile, ProfileContent, PublicProfile } from '@audio-dating/contracts/profile';
+import { Profile, type ProfileRecord } from '../../models/Profile.ts';
 import type { Context } from '../context.ts';
+import { canSee } from './access.ts';
+
+function contentOf(profile: ProfileRecord): ProfileContent {
+  const { photoKeys, voiceIntroKey, voiceIntroSec, whatMatters, hobbies, prompts, songs, shows } = profile;
+  return { photoKeys, voiceIntroKey, voiceIntroSec, whatMatters, hobbies, prompts, songs, shows };
+}
 
 export function toOwnProfile(profile: ProfileRecord): OwnProfile {
-  throw new Error('SEAM profile');
+  const { firstName, gender, seeking, ageMin, ageMax, cityId, city } = profile;
+  return { ...contentOf(profile), firstName, gender, seeking, ageMin, ageMax, cityId, city };
 }
-/** The allow-list. The caller has already checked access. */
+
+/** The allow-list. The caller has already checked access, and the profile has been through onboarding. */
 export function toPublicProfile(profile: ProfileRecord, viewerHobbyKeys: string[], now: Date): PublicProfile {
-  throw new Error('SEAM profile');
+  const { firstName, birthDate, gender, city, hobbies, hobbyKeys } = profile;
+  if (!firstName || !birthDate || !gender || !city)
+    throw new Error('An unfinished profile has no public form.');
+  return {
+    ...contentOf(profile),
+    userId: profile._id,
+    firstName,
+    age: ageAt(birthDate, now),
+    gender,
+    city,
+    sharedHobbies: hobbies.filter((_, at) => viewerHobbyKeys.some((key) => key === hobbyKeys[at])),
+    photoPreview: profile.photoPreview,
+    scamWarning: profile.scamWarning,
+    demo: profile.demo,
+  };
 }
+
 /** The subject's profile, or null unless `canSee`. */
 export async function profileFor(
   ctx: Context,
   viewerId: string,
   subjectId: string,
 ): Promise<PublicProfile | null> {
-  throw new Error('SEAM profile');
+  const [allowed, subject, viewer] = await Promise.all([
+    canSee(ctx, viewerId, subjectId),
+    Profile.findById(subjectId).lean(),
+    Profile.findById(viewerId).select('hobbyKeys').lean(),
+  ]);
+  if (!allowed || !subject?.firstName || !subject.birthDate || !subject.gender || !subject.city) return null;
+  // A member's preview of themselves highlights nothing, since that depends on who is looking.
+  const viewerHobbyKeys = viewer && viewerId !== subjectId ? viewer.hobbyKeys : [];
+  return toPublicProfile(subject, viewerHobbyKeys, ctx.clock.now());
 }

@@ -1,0 +1,109 @@
+import { hobbyKey } from '@audio-dating/contracts/hobbies';
+import { VOICE } from '@audio-dating/contracts/limits';
+import type { ProfilePatch } from '@audio-dating/contracts/profile';
+import { Profile, type ProfileRecord } from '../../models/Profile.ts';
+import { User } from '../../models/User.ts';
+import { findCity } from '../cities/cities.ts';
+import type { Context } from '../context.ts';
+import { claimMedia, releaseMedia } from '../media/claim.ts';
+import { Refusal } from '../refusal.ts';
+import { screenText } from '../safety/screening.ts';
+import { refreshListing } from './listing.ts';
+
+type Changes = Partial<ProfileRecord>;
+
+/** Both ends are written together, so that two devices cannot leave the range upside down. */
+async function ageRange(userId: string, patch: ProfilePatch): Promise<Changes> {
+  if (!patch.ageMin && !patch.ageMax) return {};
+  const stored = await Profile.findById(userId).select('ageMin ageMax').lean();
+  const { ageMin, ageMax } = { ...stored, ...patch };
+  if (ageMin && ageMax && ageMin > ageMax) {
+    const field = patch.ageMin ? 'ageMin' : 'ageMax';
+    throw new Refusal(400, 'invalid', "The youngest age can't be above the oldest.", field);
+  }
+  return { ageMin, ageMax };
+}
+
+function place({ cityId }: ProfilePatch): Changes {
+  if (!cityId) return {};
+  const city = findCity(cityId);
+  if (!city)
+    throw new Refusal(400, 'invalid', "We don't know this city. Choose one from the list.", 'cityId');
+  const rounded = (degrees: number): number => Math.round(degrees * 100) / 100;
+  return {
+    cityId: city.id,
+    city: city.name,
+    lat: rounded(city.lat),
+    lng: rounded(city.lng),
+    timeZone: city.timeZone,
+  };
+}
+
+/** Points a refusal about a file at the field that named it. */
+function inField(field: string): (error: unknown) => never {
+  return (error) => {
+    throw error instanceof Refusal ? new Refusal(error.status, error.code, error.message, field) : error;
+  };
+}
+
+async function photos(ctx: Context, userId: string, { photoKeys }: ProfilePatch): Promise<Changes> {
+  if (!photoKeys) return {};
+  const [first] = await Promise.all(
+    photoKeys.map((key, at) => claimMedia(ctx, userId, key, 'photo').catch(inField(`photoKeys.${at}`))),
+  );
+  return { photoPreview: first?.preview ?? null };
+}
+
+async function voiceIntro(ctx: Context, userId: string, { voiceIntroKey }: ProfilePatch): Promise<Changes> {
+  if (voiceIntroKey === undefined) return {};
+  if (voiceIntroKey === null) return { voiceIntroSec: 0 };
+  const { durationSec } = await claimMedia(ctx, userId, voiceIntroKey, 'voiceIntro').catch(
+    inField('voiceIntroKey'),
+  );
+  if (durationSec >= VOICE.introMinSec) return { voiceIntroSec: durationSec };
+  await releaseMedia(ctx, [voiceIntroKey]);
+  const message = `A voice intro needs at least ${VOICE.introMinSec} seconds. Record a little more.`;
+  throw new Refusal(400, 'invalid', message, 'voiceIntroKey');
+}
+
+function mediaKeys({ photoKeys = [], voiceIntroKey }: ProfilePatch): string[] {
+  return voiceIntroKey ? [...photoKeys, voiceIntroKey] : photoKeys;
+}
+
+function wordsOf(patch: ProfilePatch): string {
+  const { firstName, whatMatters, hobbies = [], prompts = [], songs = [], shows = [] } = patch;
+  return [
+    firstName,
+    whatMatters,
+    ...hobbies,
+    ...prompts.flatMap(({ question, answer }) => [question, answer]),
+    ...songs.flatMap(({ title, artist }) => [title, artist]),
+    ...shows.flatMap(({ title, summary }) => [title, summary]),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+/** Saves all of a parsed patch or none of it, and leaves every other field as it is. */
+export async function updateProfile(ctx: Context, userId: string, patch: ProfilePatch): Promise<void> {
+  if (await User.exists({ _id: userId, ageRefused: true })) {
+    throw new Refusal(403, 'underage', 'You must be 18 or older to have a profile.');
+  }
+  const changes: Changes = {
+    ...patch,
+    ...(patch.hobbies && { hobbyKeys: patch.hobbies.map(hobbyKey) }),
+    ...place(patch),
+    ...(await ageRange(userId, patch)),
+    ...(await photos(ctx, userId, patch)),
+    ...(await voiceIntro(ctx, userId, patch)),
+    updatedAt: ctx.clock.now(),
+  };
+  const before = await Profile.findByIdAndUpdate(userId, { $set: changes }, { upsert: true }).lean();
+  await refreshListing(ctx, userId);
+
+  const kept = mediaKeys({ ...before, ...patch });
+  const dropped = mediaKeys(before ?? {}).filter((key) => !kept.includes(key));
+  if (dropped.length > 0) await releaseMedia(ctx, dropped);
+  const words = wordsOf(patch);
+  if (words) await screenText(ctx, userId, words, { kind: 'profile' });
+}

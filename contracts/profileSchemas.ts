@@ -1,0 +1,132 @@
+import Joi from 'joi';
+import { fold } from './fold.ts';
+import { hobbyKey, mergeHobbies } from './hobbies.ts';
+import { AGE, COUNT, TEXT } from './limits.ts';
+import {
+  GENDERS,
+  type Gender,
+  LINE,
+  type ProfilePatch,
+  type Prompt,
+  type Show,
+  type Song,
+} from './profile.ts';
+import { musicServiceAt } from './songLinks.ts';
+import { textSchema } from './text.ts';
+
+/** Repeats are merged before hobbies are counted, so a list may arrive longer than it is stored. */
+const MOST_HOBBIES_SENT = COUNT.hobbies * 5;
+const LONGEST_LINK = 500;
+const LONGEST_KEY = 100;
+
+function listOf<Item>(item: Joi.Schema<Item>, limit: number, things: string): Joi.ArraySchema<Item[]> {
+  return Joi.array<Item[]>()
+    .items(item)
+    .max(limit)
+    .messages({ 'array.max': `You can have up to ${limit} ${things}.` });
+}
+
+export const firstNameSchema: Joi.StringSchema = textSchema({ min: TEXT.firstNameMin, max: TEXT.firstName })
+  .pattern(/\p{L}/u)
+  .label('Your first name')
+  .messages({ 'string.pattern.base': '{#label} needs at least one letter.' });
+
+export const genderSchema: Joi.StringSchema = Joi.string()
+  .trim()
+  .lowercase()
+  .valid(...GENDERS)
+  .label('Gender')
+  .messages({ 'any.only': 'Choose woman, man or nonbinary.' });
+
+export const seekingSchema: Joi.ArraySchema<Gender[]> = Joi.array<Gender[]>()
+  .items(genderSchema)
+  .min(1)
+  .custom((chosen: Gender[]) => GENDERS.filter((gender) => chosen.includes(gender)))
+  .messages({ 'array.min': 'Choose who you would like to meet.' });
+
+const AGE_RANGE = `Choose ages from ${AGE.min} to ${AGE.max}.`;
+export const soughtAgeSchema: Joi.NumberSchema = Joi.number()
+  .integer()
+  .min(AGE.min)
+  .max(AGE.max)
+  .messages({ 'number.min': AGE_RANGE, 'number.max': AGE_RANGE });
+
+export const hobbySchema: Joi.StringSchema = textSchema({ max: TEXT.hobby })
+  .custom((hobby: string, helpers) => (hobbyKey(hobby) ? hobby : helpers.error('hobby.wordless')))
+  .label('This hobby')
+  .messages({ 'hobby.wordless': '{#label} needs a letter, number or emoji.' });
+
+function mergeAndCount(sent: string[], helpers: Joi.CustomHelpers): string[] | Joi.ErrorReport {
+  const hobbies = mergeHobbies(sent);
+  return hobbies.length > COUNT.hobbies ? helpers.error('array.max') : hobbies;
+}
+
+export const promptSchema: Joi.ObjectSchema<Prompt> = Joi.object<Prompt>({
+  question: textSchema({ max: LINE.question }).required().label('The question'),
+  answer: textSchema({ max: TEXT.promptAnswer, multiline: true }).required().label('Your answer'),
+});
+
+function eachQuestionOnce(prompts: Prompt[], helpers: Joi.CustomHelpers): Prompt[] | Joi.ErrorReport {
+  const questions = prompts.map(({ question }) => fold(question));
+  const repeat = questions.findIndex((question, at) => questions.indexOf(question) < at);
+  if (repeat < 0) return prompts;
+  const { state } = helpers;
+  return helpers.error('prompts.repeat', {}, state.localize?.([...(state.path ?? []), repeat, 'question']));
+}
+
+export const whatMattersSchema: Joi.StringSchema = textSchema({
+  min: 0,
+  max: TEXT.whatMatters,
+  multiline: true,
+}).label('What matters to you');
+
+const songLinkSchema = Joi.string()
+  .trim()
+  .empty(['', null])
+  .max(LONGEST_LINK)
+  .custom((link: string, helpers) => {
+    if (!/^https:\/\//i.test(link) || !URL.canParse(link)) return helpers.error('link.https');
+    const url = new URL(link);
+    return musicServiceAt(url) ? url.href : helpers.error('link.service');
+  })
+  .label('The link')
+  .messages({
+    'link.https': '{#label} must be a web address that starts with https://.',
+    'link.service': '{#label} must lead to a music service such as Spotify, Apple Music or YouTube.',
+  });
+
+export const songSchema: Joi.ObjectSchema<Song> = Joi.object<Song>({
+  title: textSchema({ max: LINE.title }).required().label('The title'),
+  artist: textSchema({ max: LINE.artist }).required().label('The artist'),
+  link: songLinkSchema,
+});
+
+export const showSchema: Joi.ObjectSchema<Show> = Joi.object<Show>({
+  kind: Joi.string().valid('movie', 'tv').required().label('The kind'),
+  title: textSchema({ max: LINE.title }).required().label('The title'),
+  summary: textSchema({ min: 0, max: TEXT.showSummary, multiline: true }).default('').label('Your summary'),
+});
+
+const keySchema = Joi.string().max(LONGEST_KEY);
+
+/** The body of `PATCH /me/profile`. It yields the values as they are stored. */
+export const profilePatchSchema: Joi.ObjectSchema<ProfilePatch> = Joi.object<ProfilePatch>({
+  firstName: firstNameSchema,
+  gender: genderSchema,
+  seeking: seekingSchema,
+  ageMin: soughtAgeSchema.label('The youngest age'),
+  ageMax: soughtAgeSchema.label('The oldest age'),
+  cityId: keySchema.label('The city'),
+  photoKeys: listOf<string>(keySchema, COUNT.photos, 'photos')
+    .min(1)
+    .unique()
+    .messages({ 'array.min': 'Keep at least one photo.', 'array.unique': 'This photo is there twice.' }),
+  voiceIntroKey: keySchema.allow(null),
+  whatMatters: whatMattersSchema,
+  hobbies: listOf<string>(hobbySchema, COUNT.hobbies, 'hobbies').max(MOST_HOBBIES_SENT).custom(mergeAndCount),
+  prompts: listOf(promptSchema, COUNT.prompts, 'prompts')
+    .custom(eachQuestionOnce)
+    .messages({ 'prompts.repeat': 'You have already answered this question. Choose another.' }),
+  songs: listOf(songSchema, COUNT.songs, 'songs'),
+  shows: listOf(showSchema, COUNT.shows, 'movies and shows'),
+});
