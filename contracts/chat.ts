@@ -1,3 +1,63 @@
+import type { IsoTime } from './api.ts';
+
+export type MatchSource = 'happyHour' | 'discover';
+
+export const DELETED_USER = 'Deleted user';
+
+/** Why text is locked. The server's refusal and the chat's hint say the same. */
+export const VOICE_FIRST_HINT =
+  'Chats open with a voice. Text unlocks once either of you sends a voice message.';
+
+/** The body of `POST /matches/{id}/messages`. Sending a `clientId` again stores nothing new. */
+export type MessageRequest = { clientId: string } & (
+  { type: 'text'; text: string } | { type: 'voice'; audioKey: string }
+);
+
+export interface ChatMessage {
+  id: string;
+  matchId: string;
+  /** Its place in the thread: 1, 2, 3, with no gaps. */
+  seq: number;
+  /** Null once the sender has deleted their account. */
+  senderId: string | null;
+  clientId: string;
+  type: 'voice' | 'text';
+  text: string | null;
+  /** Null for text, and for the voice of someone who has deleted their account. */
+  audioKey: string | null;
+  durationSec: number | null;
+  waveform: number[];
+  sentAt: IsoTime;
+}
+
+/** The other member of a match. The thread of one who is not `active` can be read but not written to. */
+export interface MatchPartner {
+  status: 'active' | 'unavailable' | 'deleted';
+  userId: string | null;
+  firstName: string;
+  photoKey: string | null;
+  scamWarning: boolean;
+  demo: boolean;
+}
+
+/** An item of `GET /matches`, and the answer to `GET /matches/{id}`. */
+export interface MatchSummary {
+  id: string;
+  source: MatchSource;
+  partner: MatchPartner;
+  firstVoiceSent: boolean;
+  lastMessage: ChatMessage | null;
+  unread: boolean;
+  createdAt: IsoTime;
+  lastActivityAt: IsoTime;
+}
+
 export interface ChatEvents {
   'match:created': { matchId: string };
+  /** `GET /matches/{id}` has a new answer: the thread was read on another device, or the partner changed. */
+  'match:changed': { matchId: string };
+  /** It never says whether by an unmatch, a block or a report. */
+  'match:ended': { matchId: string };
+  /** Sent to both members, and again if the sender repeats the request. */
+  'message:new': ChatMessage;
 }

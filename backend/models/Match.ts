@@ -1,3 +1,4 @@
+import type { MatchSource } from '@audio-dating/contracts/chat';
 import { model, Schema } from 'mongoose';
 import { uuidField } from './fields.ts';
 
@@ -6,12 +7,20 @@ export interface MatchRecord {
   /** In `orderedPair` order. */
   userA: string;
   userB: string;
-  source: 'happyHour' | 'discover';
+  source: MatchSource;
   firstVoiceSent: boolean;
+  /** The `seq` of the last message that each member was sent, and of the last that they have read. */
+  receivedA: number;
+  receivedB: number;
+  readA: number;
+  readB: number;
   createdAt: Date;
+  lastActivityAt: Date;
   /** An ended match stays stored, so that the two are never paired or matched again. */
   unmatchedAt: Date | null;
 }
+
+const seq = { type: Number, default: 0 };
 
 const schema = new Schema<MatchRecord>(
   {
@@ -20,12 +29,32 @@ const schema = new Schema<MatchRecord>(
     userB: { type: String, required: true },
     source: { type: String, required: true },
     firstVoiceSent: { type: Boolean, default: false },
+    receivedA: seq,
+    receivedB: seq,
+    readA: seq,
+    readB: seq,
     createdAt: { type: Date, required: true },
+    lastActivityAt: { type: Date, default: (match: MatchRecord): Date => match.createdAt },
     unmatchedAt: { type: Date, default: null },
   },
   { versionKey: false },
 );
 
 schema.index({ userA: 1, userB: 1 }, { unique: true });
+schema.index({ userA: 1, lastActivityAt: -1, _id: -1 });
+schema.index({ userB: 1, lastActivityAt: -1, _id: -1 });
 
 export const Match = model<MatchRecord>('Match', schema);
+
+export function partnerIn(match: Pick<MatchRecord, 'userA' | 'userB'>, userId: string): string {
+  return match.userA === userId ? match.userB : match.userA;
+}
+
+export function sideOf(match: MatchRecord, userId: string): 'A' | 'B' {
+  return match.userA === userId ? 'A' : 'B';
+}
+
+/** The filter for a member's matches, ended ones included. */
+export function matchesOf(userId: string): { $or: [{ userA: string }, { userB: string }] } {
+  return { $or: [{ userA: userId }, { userB: userId }] };
+}

@@ -1,5 +1,22 @@
-import type { MatchRecord } from '../../models/Match.ts';
+import { isDuplicateKey, orderedPair } from '../../models/fields.ts';
+import { Match, matchesOf, type MatchRecord, partnerIn } from '../../models/Match.ts';
+import { User } from '../../models/User.ts';
 import type { Context } from '../context.ts';
+import { keptApart } from '../profiles/access.ts';
+import { notFound, Refusal } from '../refusal.ts';
+
+export interface Thread {
+  match: MatchRecord;
+  partnerId: string;
+}
+
+async function bothActive(one: string, other: string): Promise<boolean> {
+  return (await User.countDocuments({ _id: { $in: [one, other] }, status: 'active' })) === 2;
+}
+
+function tellBoth(ctx: Context, match: MatchRecord, event: 'match:created' | 'match:ended'): void {
+  for (const userId of [match.userA, match.userB]) ctx.notify.send(userId, event, { matchId: match._id });
+}
 
 /** Makes the pair's one match and sends `match:created`. Safe to repeat or race. Null if they are kept apart or had unmatched. */
 export async function createMatch(
@@ -8,17 +25,70 @@ export async function createMatch(
   other: string,
   source: MatchRecord['source'],
 ): Promise<MatchRecord | null> {
-  throw new Error('SEAM social');
+  const [apart, active] = await Promise.all([keptApart(one, other), bothActive(one, other)]);
+  if (apart || !active) return null;
+
+  const pair = orderedPair(one, other);
+  const created = await Match.create({ ...pair, source, createdAt: ctx.clock.now() }).catch(
+    (error: unknown) => {
+      if (!isDuplicateKey(error)) throw error;
+    },
+  );
+  // A block stored since the first check may have looked for a match to undo before this one was there.
+  if (await keptApart(one, other)) await undoMatch(ctx, one, other);
+
+  const match = await Match.findOne({ ...pair, unmatchedAt: null }).lean();
+  if (match && created) tellBoth(ctx, match, 'match:created');
+  return match;
 }
+
+function findOwnMatch(userId: string, matchId: string): Promise<MatchRecord | null> {
+  return Match.findOne({ _id: matchId, ...matchesOf(userId) }).lean();
+}
+
+/** The member's match, if it stands, even where the partner is suspended or has deleted their account. */
+export async function requireThread(userId: string, matchId: string): Promise<Thread> {
+  const match = await findOwnMatch(userId, matchId);
+  if (!match) throw notFound('match');
+  const partnerId = partnerIn(match, userId);
+  if (match.unmatchedAt || (await keptApart(userId, partnerId))) {
+    throw new Refusal(404, 'match_ended', 'This match has ended.');
+  }
+  return { match, partnerId };
+}
+
 /** The member's match, if it stands and both may still talk; otherwise a refusal. */
-export async function requireMatch(
-  ctx: Context,
-  userId: string,
-  matchId: string,
-): Promise<{ match: MatchRecord; partnerId: string }> {
-  throw new Error('SEAM social');
+export async function requireMatch(_ctx: Context, userId: string, matchId: string): Promise<Thread> {
+  const thread = await requireThread(userId, matchId);
+  if (!(await bothActive(userId, thread.partnerId))) {
+    throw new Refusal(403, 'member_unavailable', "This member isn't available any more.");
+  }
+  return thread;
 }
+
 /** Ends the pair's match, if any, and takes the thread from both. It does not touch live calls. */
 export async function undoMatch(ctx: Context, one: string, other: string): Promise<void> {
-  throw new Error('SEAM social');
+  // By either order: erasing an account puts a new id in its place.
+  const pair = { userA: { $in: [one, other] }, userB: { $in: [one, other] } };
+  const match = await Match.findOneAndUpdate(
+    { ...pair, unmatchedAt: null },
+    { unmatchedAt: ctx.clock.now() },
+  ).lean();
+  if (match) tellBoth(ctx, match, 'match:ended');
+}
+
+/** A member ends their own match, and with it any audio room. Repeating it does no harm. */
+export async function unmatch(ctx: Context, userId: string, matchId: string): Promise<void> {
+  const match = await findOwnMatch(userId, matchId);
+  if (!match) throw notFound('match');
+  const partnerId = partnerIn(match, userId);
+  await undoMatch(ctx, userId, partnerId);
+  await ctx.live.separate(userId, partnerId, 'unmatched');
+}
+
+/** Tells a member's matches to look again, after a suspension, a deletion or a scam warning. */
+export async function announceToMatches(ctx: Context, userId: string): Promise<void> {
+  for (const match of await Match.find({ ...matchesOf(userId), unmatchedAt: null }).lean()) {
+    ctx.notify.send(partnerIn(match, userId), 'match:changed', { matchId: match._id });
+  }
 }

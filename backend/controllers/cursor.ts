@@ -1,0 +1,10 @@
+import type { Request } from 'express';
+import { Refusal } from '../services/refusal.ts';
+
+/** The request's `?cursor=`, if it has one, checked against the form in which that list gives them out. */
+export function cursorOf(req: Request, form: RegExp): string | undefined {
+  const { cursor } = req.query;
+  if (cursor === undefined || cursor === '') return undefined;
+  if (typeof cursor === 'string' && form.test(cursor)) return cursor;
+  throw new Refusal(400, 'invalid', "That cursor didn't come from this list.", 'cursor');
+}
