@@ -1,6 +1,10 @@
+import { join } from 'node:path';
+import { diskStorage } from '../storage/diskStorage.ts';
+import type { Storage } from '../storage/storage.ts';
 import type { Settings } from './settings.ts';
 
-export interface Storage {}
+export type { Storage };
+
 export function createStorage(settings: Settings): Storage {
-  return {}; /* SEAM safety */
+  return diskStorage(join(settings.dataDir, 'media'));
 }

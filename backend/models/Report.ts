@@ -13,6 +13,8 @@ export interface ReportRecord {
   status: 'open' | 'actioned' | 'dismissed';
   /** Set once any part of the report is about their date, which hides the two from each other for good. */
   dateId: string | null;
+  /** The files among its evidence, which are not erased while it holds them. */
+  heldKeys: string[];
   createdAt: Date;
 }
 
@@ -27,6 +29,7 @@ const schema = new Schema<ReportRecord>(
     note: { type: String, default: null },
     status: { type: String, default: 'open' },
     dateId: { type: String, default: null },
+    heldKeys: [String],
     createdAt: { type: Date, required: true },
   },
   { versionKey: false },
