@@ -17,6 +17,8 @@ export interface ProfileRecord extends OwnProfile {
   demo: boolean;
   /** Active, verified and complete: fit for Happy Hour and Discover. Kept by `refreshListing`. */
   listed: boolean;
+  /** `discoverKeysOf` the profile while it is listed. Kept by `refreshListing`. */
+  discoverKeys: string[];
   updatedAt: Date;
 }
 
@@ -49,9 +51,17 @@ const schema = new Schema<ProfileRecord>(
     birthDate: String,
     demo: { type: Boolean, default: false },
     listed: { type: Boolean, default: false },
+    discoverKeys: [String],
     updatedAt: Date,
   },
   { versionKey: false },
+);
+
+// Discover ranks from the first index without reading a profile, and takes those who share no hobby from the second.
+schema.index({ discoverKeys: 1, birthDate: 1, ageMin: 1, ageMax: 1, _id: 1 }, { name: 'discoverByHobby' });
+schema.index(
+  { listed: 1, gender: 1, seeking: 1, _id: 1, birthDate: 1, ageMin: 1, ageMax: 1 },
+  { name: 'discoverByGender' },
 );
 
 export const Profile = model<ProfileRecord>('Profile', schema);

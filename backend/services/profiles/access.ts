@@ -41,6 +41,17 @@ export async function keptApart(one: string, other: string): Promise<boolean> {
   return found.some(Boolean);
 }
 
+/** Everyone for whom `keptApart` holds with this member. */
+export async function keptApartFrom(userId: string): Promise<string[]> {
+  const found = await Promise.all([
+    Block.distinct('blockedId', { blockerId: userId, liftedAt: null }),
+    Block.distinct('blockerId', { blockedId: userId, liftedAt: null }),
+    Report.distinct('reportedId', { reporterId: userId, dateId: { $ne: null } }),
+    Report.distinct('reporterId', { reportedId: userId, dateId: { $ne: null } }),
+  ]);
+  return found.flat();
+}
+
 async function showsInDiscover(viewerId: string, subjectId: string, now: Date): Promise<boolean> {
   const [viewer, subject] = await Promise.all([
     Profile.findById(viewerId).select(PREFERENCE_FIELDS).lean(),

@@ -1,5 +1,6 @@
 import type { Missing } from '@audio-dating/contracts/account';
 import { VOICE } from '@audio-dating/contracts/limits';
+import { discoverKeysOf } from '../../models/discoverKeys.ts';
 import { Profile, type ProfileRecord } from '../../models/Profile.ts';
 import { User, type UserRecord } from '../../models/User.ts';
 import type { Context } from '../context.ts';
@@ -20,14 +21,15 @@ export function missingFor(user: UserRecord, profile: ProfileRecord | null): Mis
   return (Object.keys(has) as Missing[]).filter((need) => !has[need]);
 }
 
-/** Brings `Profile.listed`, `birthDate` and `demo` up to date. Call it after any change to the account or profile. */
+/** Brings `Profile.listed`, `birthDate`, `demo` and `discoverKeys` up to date. Call it after any change to the account or profile. */
 export async function refreshListing(ctx: Context, userId: string): Promise<void> {
   const [user, profile] = await Promise.all([User.findById(userId).lean(), Profile.findById(userId).lean()]);
   if (!user || !profile) return;
   const listed = user.status === 'active' && missingFor(user, profile).length === 0;
   const { birthDate, demo } = user;
-  if (profile.listed === listed && (profile.birthDate ?? null) === birthDate && profile.demo === demo) return;
-  await Profile.updateOne({ _id: userId }, { listed, birthDate, demo });
+  const listing = { listed, birthDate, demo, discoverKeys: listed ? discoverKeysOf(profile) : [] };
+  const { modifiedCount } = await Profile.updateOne({ _id: userId }, listing);
+  if (modifiedCount === 0) return;
   // Reading again corrects this write if, say, a ban landed while it was on its way.
   await refreshListing(ctx, userId);
 }

@@ -1,0 +1,115 @@
+import { createHash } from 'node:crypto';
+import type { Page } from '@audio-dating/contracts/api';
+import { fitEachOther } from '@audio-dating/contracts/preferences';
+import type { PublicProfile } from '@audio-dating/contracts/profile';
+import { DiscoverList } from '../../models/DiscoverList.ts';
+import { Like } from '../../models/Like.ts';
+import { Match } from '../../models/Match.ts';
+import { Profile } from '../../models/Profile.ts';
+import { User } from '../../models/User.ts';
+import type { Context } from '../context.ts';
+import { keptApartFrom, preferencesOf } from '../profiles/access.ts';
+import { toPublicProfile } from '../profiles/views.ts';
+import { Refusal } from '../refusal.ts';
+import { bestMembers, type Seeker } from './ranking.ts';
+
+const PAGE_SIZE = 20;
+const RANKED_AT_ONCE = 200;
+
+/** A stored list's id and a place in it. */
+export const DISCOVER_CURSOR = /^[\da-f]{32}\.\d{1,6}$/;
+
+interface Visit {
+  viewerId: string;
+  seeker: Seeker;
+  /** The viewer, and everyone whom they have answered, matched with or are kept apart from. */
+  hidden: string[];
+  now: Date;
+}
+
+/** Only a verified member who has said whom they seek may browse or like. */
+export async function requireSeeker(ctx: Context, userId: string): Promise<Seeker> {
+  const [verified, profile] = await Promise.all([
+    User.exists({ _id: userId, verified: true }),
+    Profile.findById(userId).lean(),
+  ]);
+  if (!verified) throw new Refusal(403, 'unverified', 'Get verified to browse and like profiles.');
+  const preferences = profile?.firstName && profile.city && preferencesOf(profile, ctx.clock.now());
+  if (!preferences) throw new Refusal(403, 'incomplete', 'Finish your profile to browse and like profiles.');
+  return { ...preferences, hobbyKeys: profile.hobbyKeys };
+}
+
+async function hiddenFrom(viewerId: string): Promise<string[]> {
+  const found = await Promise.all([
+    Like.distinct('toUser', { fromUser: viewerId }),
+    Match.distinct('userB', { userA: viewerId }),
+    Match.distinct('userA', { userB: viewerId }),
+    keptApartFrom(viewerId),
+  ]);
+  return [viewerId, ...found.flat()];
+}
+
+/** A stored list may be old, so each profile is judged again as it is shown. */
+async function stillFitting({ seeker, hidden, now }: Visit, memberIds: string[]): Promise<PublicProfile[]> {
+  const wanted = memberIds.filter((id) => !hidden.includes(id));
+  const profiles = await Profile.find({ _id: { $in: wanted }, listed: true }, '-discoverKeys').lean();
+  return wanted.flatMap((id) => {
+    const profile = profiles.find(({ _id }) => _id === id);
+    const theirs = profile && preferencesOf(profile, now);
+    return theirs && fitEachOther(seeker, theirs) ? [toPublicProfile(profile, seeker.hobbyKeys, now)] : [];
+  });
+}
+
+async function firstPage(visit: Visit): Promise<Page<PublicProfile>> {
+  const { viewerId, seeker, hidden, now } = visit;
+  const memberIds = await bestMembers(seeker, hidden, RANKED_AT_ONCE, now);
+  if (memberIds.length <= PAGE_SIZE) return { items: await stillFitting(visit, memberIds) };
+
+  // Named by its content, so that refreshing an unchanged Discover stores nothing new.
+  const _id = createHash('sha256')
+    .update([viewerId, ...memberIds].join())
+    .digest('hex')
+    .slice(0, 32);
+  const [items] = await Promise.all([
+    stillFitting(visit, memberIds.slice(0, PAGE_SIZE)),
+    DiscoverList.updateOne({ _id }, { $setOnInsert: { viewerId, memberIds }, usedAt: now }, { upsert: true }),
+  ]);
+  return { items, next: `${_id}.${PAGE_SIZE}` };
+}
+
+/** The stored list, made longer than `length` if there is anyone left to add. */
+async function listBeyond(visit: Visit, listId: string, length: number): Promise<string[]> {
+  const { viewerId, seeker, hidden, now } = visit;
+  const list = await DiscoverList.findOne({ _id: listId, viewerId }).lean();
+  if (!list || length > list.memberIds.length + PAGE_SIZE) {
+    throw new Refusal(410, 'list_expired', 'This list is out of date. Refresh Discover.');
+  }
+  const { memberIds } = list;
+  if (memberIds.length > length) return memberIds;
+  const more = await bestMembers(seeker, [...hidden, ...memberIds], RANKED_AT_ONCE, now);
+  if (more.length === 0) return memberIds;
+  await DiscoverList.updateOne(
+    { _id: listId, memberIds: { $size: memberIds.length } },
+    { $push: { memberIds: { $each: more } }, usedAt: now },
+  );
+  return listBeyond(visit, listId, length);
+}
+
+async function pageAt(visit: Visit, listId: string, start: number): Promise<Page<PublicProfile>> {
+  const end = start + PAGE_SIZE;
+  const memberIds = await listBeyond(visit, listId, end);
+  const items = await stillFitting(visit, memberIds.slice(start, end));
+  if (memberIds.length <= end) return { items };
+  return items.length > 0 ? { items, next: `${listId}.${end}` } : pageAt(visit, listId, end);
+}
+
+/**
+ * A page of Discover. Ranks move when anyone edits their hobbies, so a cursor into the ranking itself would repeat
+ * and skip people. It points into a stored list instead, which grows by the best of those not yet in it.
+ */
+export async function browse(ctx: Context, viewerId: string, cursor?: string): Promise<Page<PublicProfile>> {
+  const [seeker, hidden] = await Promise.all([requireSeeker(ctx, viewerId), hiddenFrom(viewerId)]);
+  const visit = { viewerId, seeker, hidden, now: ctx.clock.now() };
+  const [listId, start] = cursor?.split('.') ?? [];
+  return listId ? pageAt(visit, listId, Number(start)) : firstPage(visit);
+}
