@@ -1,0 +1,38 @@
+import { model, Schema } from 'mongoose';
+import { callFields, type CallRecord, type CallSeat, callSeatFields, UNSETTLED } from './callSeat.ts';
+
+export interface RoomSeat extends CallSeat {
+  present: boolean;
+}
+
+/** Its `_id` is the `roomId` that members see. */
+export interface AudioRoomRecord extends CallRecord<RoomSeat> {
+  matchId: string;
+  startedBy: string;
+  /** The member whose invite is still unanswered. */
+  invited: string | null;
+  aloneSince: Date | null;
+  active: boolean;
+}
+
+const seat = new Schema<RoomSeat>({ ...callSeatFields, present: Boolean }, { _id: false });
+
+const schema = new Schema<AudioRoomRecord>(
+  {
+    ...callFields,
+    seatA: seat,
+    seatB: seat,
+    matchId: String,
+    startedBy: String,
+    invited: String,
+    aloneSince: Date,
+    active: Boolean,
+  },
+  { versionKey: false },
+);
+
+schema.index({ matchId: 1 }, { unique: true, partialFilterExpression: { active: true } });
+schema.index({ members: 1, active: 1 });
+schema.index({ host: 1, dueAt: 1 }, { partialFilterExpression: UNSETTLED });
+
+export const AudioRoom = model<AudioRoomRecord>('AudioRoom', schema);

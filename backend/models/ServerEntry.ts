@@ -1,0 +1,18 @@
+import { model, Schema } from 'mongoose';
+
+/** A running server, as the others on the same database know it. */
+export interface ServerEntryRecord {
+  _id: string;
+  url: string;
+  /** It is shutting down and takes no new dates. */
+  draining: boolean;
+  /** Counts up while it lives. A count, unlike a time, needs no agreement between clocks. */
+  beat: number;
+}
+
+const schema = new Schema<ServerEntryRecord>(
+  { _id: String, url: String, draining: Boolean, beat: Number },
+  { versionKey: false },
+);
+
+export const ServerEntry = model<ServerEntryRecord>('ServerEntry', schema);

@@ -1,0 +1,71 @@
+import type { CallSide, EndedReason, Ending, LivePhase } from '@audio-dating/contracts/live';
+import type { PublicProfile } from '@audio-dating/contracts/profile';
+import type { BlindDateRecord, DateSeat } from '../../models/BlindDate.ts';
+import { partnerOf, seatOf, toCallSide } from '../live/callRules.ts';
+import { canMatch, givenUpAt, isTalking } from './dateRules.ts';
+
+function sideOf(seat: DateSeat): CallSide {
+  return toCallSide(seat, givenUpAt(seat));
+}
+
+function endingFor(date: BlindDateRecord, userId: string): Ending {
+  if (date.endReason === 'timeout' || date.endReason === 'dropped') return date.endReason;
+  return date.endedBy === userId ? 'youLeft' : 'theyLeft';
+}
+
+/** Every ending without a Reveal reads the same, so that nobody learns that they were reported. */
+export function endedReasonOf(date: BlindDateRecord): EndedReason {
+  const { phase, endReason } = date;
+  if (phase === 'void') return 'void';
+  return phase !== 'reveal' || !endReason || endReason === 'reported' || endReason === 'removed'
+    ? 'ended'
+    : endReason;
+}
+
+/** Whether the date has reached a phase that shows the partner's profile. */
+export function showsProfile(date: BlindDateRecord): boolean {
+  return date.phase === 'reveal' || date.outcome === 'match';
+}
+
+/** All that one member may know of a date. `shown` is what they may see of the partner, if anything. */
+export function viewOfDate(
+  date: BlindDateRecord,
+  userId: string,
+  shown: { profile: PublicProfile | null; matchId: string | null },
+): LivePhase {
+  const dateId = date._id;
+  const seat = seatOf(date, userId);
+  const { reportSheetOpen } = seat;
+  const { profile, matchId } = shown;
+
+  if (isTalking(date)) {
+    const partner = seatOf(date, partnerOf(date, userId));
+    return {
+      phase: 'onDate',
+      dateId,
+      roomId: date.roomId,
+      startedAt: date.startedAt.toISOString(),
+      endsAt: date.endsAt.toISOString(),
+      flowing: date.phase === 'live',
+      starter: date.starter,
+      reportSheetOpen,
+      you: sideOf(seat),
+      // An open report sheet passes for mute.
+      partner: { ...sideOf(partner), muted: partner.muted || partner.reportSheetOpen },
+    };
+  }
+  if (seat.decision === 'pass' || date.outcome === 'noMatch') return { phase: 'idle', notice: 'noMatch' };
+  if (profile && date.phase === 'reveal' && date.decideBy) {
+    return {
+      phase: 'reveal',
+      dateId,
+      ending: endingFor(date, userId),
+      profile,
+      decideBy: date.decideBy.toISOString(),
+      canMatch: canMatch(date, userId),
+      decision: seat.decision === 'match' ? 'match' : null,
+    };
+  }
+  if (profile && matchId && date.outcome === 'match') return { phase: 'matched', dateId, matchId, profile };
+  return { phase: 'ended', dateId, reportSheetOpen };
+}

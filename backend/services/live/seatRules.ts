@@ -1,0 +1,78 @@
+import type { LiveNotice } from '@audio-dating/contracts/live';
+import type { BlindDateRecord } from '../../models/BlindDate.ts';
+import type { LiveSeatRecord, QueuePlace, SeatDevice } from '../../models/LiveSeat.ts';
+import { isTalking } from '../dates/dateRules.ts';
+import { seatOf } from './callRules.ts';
+
+/** A member's seat moves only through these functions. Each returns the same object when nothing changes. */
+type Seat = LiveSeatRecord;
+
+export function newSeat(userId: string): Seat {
+  const rest = { place: null, callId: null, notice: null, nobodyFits: false, device: null };
+  return { _id: userId, activity: 'idle', ...rest, version: 0 };
+}
+
+export function toIdle(seat: Seat, notice: LiveNotice | null = null): Seat {
+  return { ...seat, activity: 'idle', place: null, callId: null, notice, nobodyFits: false };
+}
+
+export function toWaiting(seat: Seat, place: QueuePlace, notice: LiveNotice | null = null): Seat {
+  return { ...toIdle(seat, notice), activity: 'waiting', place };
+}
+
+export function toDate(seat: Seat, dateId: string): Seat {
+  return { ...toIdle(seat), activity: 'paired', place: seat.place, callId: dateId };
+}
+
+export function toRoom(seat: Seat, roomId: string): Seat {
+  return { ...toIdle(seat), activity: 'inRoom', callId: roomId };
+}
+
+export function isHeldBy(seat: Seat, device: Pick<SeatDevice, 'sessionId' | 'deviceId'>): boolean {
+  return seat.device?.sessionId === device.sessionId && seat.device.deviceId === device.deviceId;
+}
+
+export function isAttending(seat: Seat): boolean {
+  return Boolean(seat.device?.socketId && seat.device.foreground);
+}
+
+export function canBePaired(seat: Seat, now: Date): boolean {
+  const cooldownUntil = seat.place?.cooldownUntil;
+  return seat.activity === 'waiting' && isAttending(seat) && !(cooldownUntil && now < cooldownUntil);
+}
+
+/** Whether the member's date still needs them: to talk, or to decide. */
+export function isEngaged(date: BlindDateRecord | null, userId: string): boolean {
+  if (!date) return false;
+  return isTalking(date) || (date.phase === 'reveal' && seatOf(date, userId).decision === 'none');
+}
+
+/** Join, or "next date". A repeat keeps the old place, and one that arrives during a date is ignored. */
+export function joinQueue(seat: Seat, date: BlindDateRecord | null, place: QueuePlace): Seat {
+  return seat.activity === 'waiting' || isEngaged(date, seat._id) ? seat : toWaiting(seat, place);
+}
+
+/** Cancel, or "take a break". It never ends a date that is under way. */
+export function takeBreak(seat: Seat, date: BlindDateRecord | null): Seat {
+  return seat.activity === 'inRoom' || (date && isTalking(date)) ? seat : toIdle(seat);
+}
+
+/** Whether the date has nothing more to show this member, so that their seat should move on. */
+export function isFinishedFor(date: BlindDateRecord, userId: string): boolean {
+  const { decision, reportSheetOpen } = seatOf(date, userId);
+  return date.phase === 'void' ? !reportSheetOpen : decision === 'pass' || date.outcome === 'noMatch';
+}
+
+/** Where a finished date leaves the seat. `place` is a new place in the queue, or null once Happy Hour has closed. */
+export function afterDate(seat: Seat, date: BlindDateRecord, place: QueuePlace | null): Seat {
+  if (seat.callId !== date._id || !isFinishedFor(date, seat._id)) return seat;
+  if (date.phase === 'void' && date.endedBy === seat._id) return toIdle(seat);
+  if (!place) return toIdle(seat, 'happyHourClosed');
+  if (date.phase === 'void') return toWaiting(seat, seat.place ?? place, 'couldNotConnect');
+  return isAttending(seat) ? toWaiting(seat, place, 'noMatch') : toIdle(seat, 'noMatch');
+}
+
+/** A Reveal that a report sheet held back calls in a member who has gone back to Home or the queue. */
+export function toLateReveal(seat: Seat, date: BlindDateRecord): Seat {
+  return seat.activity === 'idle' || seat.activity === 'waiting' ? toDate(seat, date._id) : seat;
+}
