@@ -1,13 +1,48 @@
-import type { Express, RequestHandler } from 'express';
+import express, { type Express, type RequestHandler } from 'express';
+import { isDatabaseUp } from './config/database.ts';
+import { CONSOLE_DIR, WEB_APP_DIR } from './config/paths.ts';
+import { answerErrors, unknownRoute } from './middleware/errors.ts';
+import { readJson } from './middleware/jsonBody.ts';
+import { monitoring, type LiveCounts } from './middleware/monitoring.ts';
+import { loopbackNamesOnly, securityHeaders } from './middleware/security.ts';
+import { singlePageApp } from './middleware/singlePageApp.ts';
+import { routes } from './routes/index.ts';
+import { mountRoutes } from './routes/mountRoutes.ts';
 import type { Context } from './services/context.ts';
+import { Refusal } from './services/refusal.ts';
 
 export interface AppParts {
   /** Whether the forwarder is up and the server is not shutting down. */
   isReady(): boolean;
   /** Answers `POST /peer`, the calls of other servers. It authenticates them itself and must not wait on the database. */
   peerCalls: RequestHandler;
-  liveCounts(): { sockets: number; lines: number; calls: number };
+  liveCounts(): LiveCounts;
 }
+
 export function createApp(ctx: Context, parts: AppParts): Express {
-  throw new Error('SEAM ops');
+  const app = express();
+  app.set('trust proxy', ctx.settings.trustProxy);
+  app.set('etag', false);
+  app.use(securityHeaders(ctx.settings));
+  if (ctx.settings.loopbackOnly) app.use(loopbackNamesOnly);
+  app.use(monitoring(ctx, () => parts.liveCounts()));
+
+  app.post('/peer', async (req, res, next) => {
+    await readJson(req, res);
+    await parts.peerCalls(req, res, next);
+  });
+  app.get('/health', async (_req, res) => {
+    if (!parts.isReady()) throw new Refusal(503, 'unavailable', 'The server is starting or stopping.');
+    if (!(await isDatabaseUp())) throw new Refusal(503, 'unavailable', 'The database is away.');
+    res.set('Cache-Control', 'no-store').json({ status: 'ok' });
+  });
+
+  app.get('/', (_req, res) => res.redirect('/app/'));
+  app.use('/app', singlePageApp(WEB_APP_DIR));
+  app.use('/console', singlePageApp(CONSOLE_DIR));
+  app.use(mountRoutes(ctx, routes));
+
+  app.use(unknownRoute);
+  app.use(answerErrors(ctx.log));
+  return app;
 }

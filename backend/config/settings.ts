@@ -1,3 +1,10 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { DATE } from '@audio-dating/contracts/limits';
+import { isLoopback } from './ports.ts';
+import { readVariables, type Variables } from './settingsSchema.ts';
+
 export interface Settings {
   mode: 'local' | 'production';
   host: string;
@@ -8,12 +15,16 @@ export interface Settings {
   publicUrl: string | null;
   /** Where other servers on the same database reach this one. */
   peerUrl: string | null;
+  /** The proxies whose `X-Forwarded-*` headers are believed: a number of hops, or addresses and subnets. */
+  trustProxy: number | string[];
   dataDir: string;
   mongodbUri: string | null;
   /** Zero picks a free port. */
   mediaPort: number;
   mediaPublicAddress: string | null;
   tokenSecret: string;
+  metricsToken: string | null;
+  logLevel: string;
   smtpUrl: string | null;
   mailFrom: string;
   contactEmail: string;
@@ -34,6 +45,79 @@ export interface Settings {
   passkeyApps: { appleAppId: string | null; androidPackage: string | null; androidCertSha256: string[] };
 }
 
+const LOCAL_STAFF = 'moderator@example.test';
+
+/** Checks the environment, and throws a `SetupError` that names every setting that is missing or wrong. */
 export function loadSettings(env: NodeJS.ProcessEnv): Settings {
-  throw new Error('SEAM ops');
+  const vars = readVariables(env);
+  const local = vars.NODE_ENV !== 'production';
+  const host = vars.HOST ?? (local ? '127.0.0.1' : '0.0.0.0');
+  const dataDir = resolve(vars.DATA_DIR);
+  const staffEmails = [...list(vars.STAFF_EMAILS), ...(local ? [LOCAL_STAFF] : [])];
+  const contactEmail = vars.CONTACT_EMAIL ?? staffEmails[0] ?? LOCAL_STAFF;
+  const happyHourAlwaysOpen = local && vars.HAPPY_HOUR === 'always';
+  // A public address means that a proxy or tunnel lets others in, wherever the server itself listens.
+  const published = vars.PUBLIC_URL !== undefined && !isLoopback(new URL(vars.PUBLIC_URL).hostname);
+
+  return {
+    mode: local ? 'local' : 'production',
+    host,
+    port: vars.PORT,
+    loopbackOnly: local && isLoopback(host) && !published,
+    publicUrl: vars.PUBLIC_URL ?? null,
+    peerUrl: vars.PEER_URL ?? null,
+    trustProxy: proxies(vars.TRUST_PROXY ?? 'loopback'),
+    dataDir,
+    mongodbUri: vars.MONGODB_URI ?? null,
+    mediaPort: vars.MEDIA_PORT ?? (local ? 0 : vars.PORT),
+    mediaPublicAddress: vars.MEDIA_PUBLIC_ADDRESS ?? null,
+    tokenSecret: vars.TOKEN_SECRET ?? keptSecret(dataDir),
+    metricsToken: vars.METRICS_TOKEN ?? null,
+    logLevel: vars.LOG_LEVEL,
+    smtpUrl: vars.SMTP_URL ?? null,
+    mailFrom: vars.MAIL_FROM ?? `Audio Dating <${contactEmail}>`,
+    contactEmail,
+    staffEmails,
+    s3: s3Settings(vars),
+    sharedRegion: vars.SHARED_REGION ?? (happyHourAlwaysOpen ? 'UTC' : null),
+    happyHourAlwaysOpen,
+    demo: local && vars.DEMO === 'on',
+    dateSeconds: (local && vars.DATE_SECONDS) || DATE.lengthSec,
+    revealSeconds: (local && vars.REVEAL_SECONDS) || DATE.revealSec,
+    passkeyApps: {
+      appleAppId: vars.APPLE_APP_ID ?? null,
+      androidPackage: vars.ANDROID_PACKAGE ?? null,
+      androidCertSha256: list(vars.ANDROID_CERT_SHA256),
+    },
+  };
+}
+
+function list(value = ''): string[] {
+  return value.split(/[\s,]+/).filter(Boolean);
+}
+
+function proxies(value: string): Settings['trustProxy'] {
+  return /^\d+$/.test(value) ? Number(value) : list(value);
+}
+
+function s3Settings(vars: Variables): Settings['s3'] {
+  if (!vars.S3_BUCKET) return null;
+  return {
+    bucket: vars.S3_BUCKET,
+    endpoint: vars.S3_ENDPOINT ?? null,
+    region: vars.S3_REGION,
+    accessKeyId: vars.S3_ACCESS_KEY_ID,
+    secretAccessKey: vars.S3_SECRET_ACCESS_KEY,
+  };
+}
+
+/** Local mode makes its secret once and keeps it, so that a restart signs nobody out. */
+function keptSecret(dataDir: string): string {
+  const file = join(dataDir, 'token-secret');
+  const kept = existsSync(file) && readFileSync(file, 'utf8');
+  if (kept) return kept;
+  const secret = randomBytes(32).toString('hex');
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  writeFileSync(file, secret, { mode: 0o600 });
+  return secret;
 }

@@ -1,8 +1,12 @@
 import type { Controller, MemberCall, PublicCall } from '../controllers/controller.ts';
+import type { RateLimitName } from '../middleware/rateLimit.ts';
 
 interface Address {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   path: string;
+  limit?: RateLimitName;
+  /** Leaves the request stream unread for the controller. Other routes get a parsed JSON body. */
+  raw?: true;
 }
 
 /**

@@ -1,0 +1,64 @@
+import { createHash, timingSafeEqual } from 'node:crypto';
+import { Router, type Request } from 'express';
+import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import type { Context } from '../services/context.ts';
+import { bearerToken } from './access.ts';
+
+export interface LiveCounts {
+  sockets: number;
+  lines: number;
+  calls: number;
+}
+
+const GAUGES: Record<keyof LiveCounts, string> = {
+  sockets: 'Connected apps',
+  lines: 'Open audio lines',
+  calls: 'Running dates and audio rooms',
+};
+
+/** The route's pattern, never the address itself, which can hold a signed media token or a search. */
+const routeOf = (req: Request): string => (req.route as { path?: string } | undefined)?.path ?? 'other';
+
+const digest = (text: string): Buffer => createHash('sha256').update(text).digest();
+
+/** Logs and times every request, and serves `GET /metrics` to whoever holds `METRICS_TOKEN`. */
+export function monitoring({ settings, log }: Context, liveCounts: () => LiveCounts): Router {
+  const registry = new Registry();
+  const durations = new Histogram({
+    name: 'http_request_duration_seconds',
+    help: 'Time to answer a request',
+    labelNames: ['method', 'route', 'status'],
+    registers: [registry],
+  });
+  const level = settings.mode === 'production' ? 'info' : 'debug';
+
+  const router = Router();
+  router.use((req, res, next) => {
+    const stop = durations.startTimer();
+    res.once('finish', () => {
+      const labels = { method: req.method, route: routeOf(req), status: res.statusCode };
+      log[level]({ ...labels, ms: Math.round(stop(labels) * 1000) }, 'request');
+    });
+    next();
+  });
+
+  const { metricsToken } = settings;
+  if (!metricsToken) return router;
+
+  collectDefaultMetrics({ register: registry });
+  for (const [name, help] of Object.entries(GAUGES)) {
+    new Gauge({
+      name: `audio_dating_${name}`,
+      help,
+      registers: [registry],
+      collect() {
+        this.set(liveCounts()[name as keyof LiveCounts]);
+      },
+    });
+  }
+  router.get('/metrics', async (req, res, next) => {
+    if (!timingSafeEqual(digest(bearerToken(req) ?? ''), digest(metricsToken))) return next();
+    res.type(registry.contentType).send(await registry.metrics());
+  });
+  return router;
+}

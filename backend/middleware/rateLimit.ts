@@ -1,0 +1,35 @@
+import { createHmac } from 'node:crypto';
+import type { Request } from 'express';
+import type { Context } from '../services/context.ts';
+import { spend, type Allowance } from '../services/rateLimits.ts';
+
+const MINUTE = 60;
+const HOUR = 3600;
+
+/** A campus or mobile network puts hundreds of members behind one address, so those allowances are wide. */
+export const RATE_LIMITS = {
+  code: { address: { count: 3000, seconds: 10 * MINUTE } },
+  upload: { member: { count: 100, seconds: 10 * MINUTE }, address: { count: 5000, seconds: 10 * MINUTE } },
+  like: { member: { count: 300, seconds: 10 * MINUTE } },
+  message: { member: { count: 120, seconds: MINUTE } },
+  report: { member: { count: 30, seconds: HOUR } },
+  export: { member: { count: 10, seconds: HOUR } },
+} satisfies Record<string, { member?: Allowance; address?: Allowance }>;
+
+export type RateLimitName = keyof typeof RATE_LIMITS;
+
+export async function enforceLimit(
+  ctx: Context,
+  name: RateLimitName,
+  req: Request,
+  userId?: string,
+): Promise<void> {
+  const { member, address }: { member?: Allowance; address?: Allowance } = RATE_LIMITS[name];
+  // Keyed hashes, so that the counters hold no address and nothing of a deleted member.
+  const key = (who: string): string =>
+    createHmac('sha256', ctx.settings.tokenSecret).update(`limit:${name}:${who}`).digest('base64url');
+
+  if (member && userId) await spend(key(userId), member);
+  // Where only this machine can connect, an address tells nobody apart.
+  if (address && !ctx.settings.loopbackOnly) await spend(key(req.ip ?? ''), address);
+}

@@ -1,0 +1,43 @@
+import type { RequestHandler } from 'express';
+import helmet from 'helmet';
+import { isLoopback } from '../config/ports.ts';
+import type { Settings } from '../config/settings.ts';
+import { Refusal } from '../services/refusal.ts';
+
+export function securityHeaders(settings: Settings): RequestHandler {
+  // Recordings and picked photos are blob: or data: addresses until they are uploaded.
+  const ownMedia = ["'self'", 'blob:', 'data:'];
+  return helmet({
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // react-native-web writes its styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ownMedia,
+        mediaSrc: ownMedia,
+        connectSrc: ownMedia,
+        fontSrc: ["'self'", 'data:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    strictTransportSecurity: settings.publicUrl?.startsWith('https:') ? { includeSubDomains: false } : false,
+    xFrameOptions: { action: 'deny' },
+  });
+}
+
+/**
+ * The fixed sign-in code is safe only while nobody else can call. A tunnel, or a web page that points its own
+ * name at 127.0.0.1, would reach a loopback server under another host name.
+ */
+export const loopbackNamesOnly: RequestHandler = (req, _res, next) => {
+  if (isLoopback(req.hostname)) return next();
+  throw new Refusal(
+    403,
+    'wrong_host',
+    'This server answers only as localhost. Set HOST or PUBLIC_URL to share it.',
+  );
+};

@@ -1,0 +1,32 @@
+import { existsSync } from 'node:fs';
+import { extname, join } from 'node:path';
+import compression from 'compression';
+import express, { Router } from 'express';
+import { Refusal } from '../services/refusal.ts';
+
+/** Both bundlers put a hash of the content in the name of every file under these folders. */
+const HASHED = /^\/(_expo\/static|assets)\//;
+
+/** Serves a built app. Any path that is not a file gets its page, so that links and reloads work. */
+export function singlePageApp(dir: string): Router {
+  const router = Router();
+  router.use(compression());
+  router.use(
+    express.static(dir, {
+      index: false,
+      setHeaders: (res) =>
+        res.set(
+          'Cache-Control',
+          HASHED.test(res.req.path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+        ),
+    }),
+  );
+  router.get('/{*page}', (req, res, next) => {
+    if (extname(req.path)) return next();
+    if (!existsSync(join(dir, 'index.html'))) {
+      throw new Refusal(503, 'not_built', "This app hasn't been built yet. Run npm start.");
+    }
+    res.set('Cache-Control', 'no-cache').sendFile('index.html', { root: dir });
+  });
+  return router;
+}

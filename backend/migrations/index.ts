@@ -1,0 +1,14 @@
+import type { mongo } from 'mongoose';
+
+export interface Migration {
+  /** Starts with the format version that it leads to. */
+  name: string;
+  /** Must be safe to run twice: it may be cut short, and two servers may start together. */
+  up(db: mongo.Db): Promise<void>;
+}
+
+/** Every format of the stored data, oldest first. Add to the end, and never change one that was released. */
+export const migrations: Migration[] = [
+  // The first format has nothing to convert; running it records the version.
+  { name: '001-first-format', up: () => Promise.resolve() },
+];

@@ -1,0 +1,34 @@
+import { Router, type Request, type Response } from 'express';
+import { admit } from '../middleware/access.ts';
+import { readJson } from '../middleware/jsonBody.ts';
+import { enforceLimit } from '../middleware/rateLimit.ts';
+import type { Context } from '../services/context.ts';
+import type { Route } from './route.ts';
+
+export function mountRoutes(ctx: Context, routes: Route[]): Router {
+  const router = Router();
+  for (const route of routes) {
+    router[route.method](route.path, async (req, res) => {
+      res.set('Cache-Control', 'no-store');
+      const result = await call(ctx, route, req, res);
+      if (res.headersSent || res.destroyed) return;
+      if (result === undefined) res.status(204).end();
+      else res.json(result);
+    });
+  }
+  return router;
+}
+
+async function call(ctx: Context, route: Route, req: Request, res: Response): Promise<unknown> {
+  const prepare = async (userId?: string): Promise<void> => {
+    if (route.limit) await enforceLimit(ctx, route.limit, req, userId);
+    if (!route.raw) await readJson(req, res);
+  };
+  if (route.access === 'public') {
+    await prepare();
+    return route.controller({ ctx, req, res });
+  }
+  const caller = await admit(ctx, route.access, req);
+  await prepare(caller.userId);
+  return route.controller({ ctx, req, res, ...caller });
+}

@@ -1,0 +1,18 @@
+import { rm } from 'node:fs/promises';
+import { startLocalMongo } from '../../config/localMongo.ts';
+import { tempDir } from './testEnv.ts';
+
+/** The global set-up of vitest and Playwright: one mongod for the whole run, which workers find in the environment. */
+export default async function startSharedMongo() {
+  const dir = await tempDir();
+  const mongo = await startLocalMongo(dir, console.log);
+  process.env.TEST_MONGODB_URI = mongo.uri;
+  // The runners skip their teardown on Ctrl-C.
+  const stopAtExit = () => process.kill(mongo.pid, 'SIGKILL');
+  process.once('exit', stopAtExit);
+  return async () => {
+    process.off('exit', stopAtExit);
+    await mongo.stop();
+    await rm(dir, { recursive: true, force: true });
+  };
+}

@@ -1,0 +1,49 @@
+import { createLog } from '../../config/log.ts';
+import { freePort } from '../../config/ports.ts';
+import { loadSettings } from '../../config/settings.ts';
+import { startServer } from '../../server.ts';
+import { TestClock } from './testClock.ts';
+import { isolatedEnv, type Env } from './testEnv.ts';
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** The real server in this process, on a database of its own. Only one can run at a time in a test file. */
+export async function startTestServer(overrides: Env = {}) {
+  const { env, remove } = await isolatedEnv({ PORT: String(await freePort()), ...overrides });
+  const settings = loadSettings(env);
+  const clock = new TestClock();
+
+  const logLines: string[] = [];
+  const write = (line: string) => {
+    logLines.push(line);
+    if (/^\{"level":"(warn|error|fatal)"/.test(line)) console.error(line.replaceAll('\\n', '\n'));
+  };
+  const log = createLog({ ...settings, logLevel: 'debug' }, { write });
+  let server = await startServer(settings, { clock, log });
+
+  async function halt() {
+    await server.stop();
+    clock.clear();
+  }
+
+  return {
+    url: server.url,
+    get ctx() {
+      return server.ctx;
+    },
+    clock,
+    /** Everything that the server has logged, as JSON lines. */
+    logLines,
+    drain: () => server.drain(),
+    /** Stops, lets `downMs` pass on the clock, and starts again on the same port and data. */
+    async restart(downMs = 0) {
+      await halt();
+      clock.advance(downMs);
+      server = await startServer(settings, { clock, log });
+    },
+    async stop() {
+      await halt();
+      await remove();
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{contracts,backend,scripts,bench,admin-panel}/**/*.test.ts'],
+    globalSetup: 'backend/test/support/sharedMongo.ts',
+    // Mongoose's connection belongs to the process, so each file gets a process of its own.
+    pool: 'forks',
+    testTimeout: 60_000,
+    hookTimeout: 90_000,
+    expect: { poll: { timeout: 20_000, interval: 25 } },
+  },
+});
