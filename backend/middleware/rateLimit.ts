@@ -14,6 +14,7 @@ export const RATE_LIMITS = {
   message: { member: { count: 120, seconds: MINUTE } },
   report: { member: { count: 30, seconds: HOUR } },
   export: { member: { count: 10, seconds: HOUR } },
+  selfie: { member: { count: 20, seconds: HOUR } },
 } satisfies Record<string, { member?: Allowance; address?: Allowance }>;
 
 export type RateLimitName = keyof typeof RATE_LIMITS;
