@@ -1,0 +1,45 @@
+import type { ReactNode, Ref } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { size } from '../../theme';
+import { spaceKey } from './spaceKey';
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress' | 'role'> {
+  /** What a screen reader says. */
+  label: string;
+  onPress?(): void;
+  role?: 'button' | 'link' | 'checkbox' | 'radio' | 'switch';
+  checked?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+  ref?: Ref<View>;
+}
+
+/** The base of every control: labelled, large enough for a thumb, and dimmed while pressed. */
+export function Tappable(props: TappableProps): ReactNode {
+  const { label, onPress, role = 'button', checked, disabled, style, ...rest } = props;
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={onPress && (() => onPress())}
+      {...(checked !== undefined && onPress && !disabled && spaceKey(onPress))}
+      {...rest}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.touch, minWidth: size.touch },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.55 },
+});

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { colors, typography, type ColorName, type TextVariant } from '../../theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Makes this a heading for screen readers. */
+  level?: 1 | 2 | 3;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  level,
+  style,
+  ...rest
+}: TextProps): ReactNode {
+  const heading = level && ({ role: 'heading', 'aria-level': level } as const);
+  return (
+    <NativeText
+      {...heading}
+      {...rest}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+    />
+  );
+}

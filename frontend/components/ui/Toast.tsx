@@ -1,0 +1,74 @@
+import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createSignal } from '../../services/signal';
+import { colors, radius, shadows, space } from '../../theme';
+import type { Action } from './Banner';
+import { Button } from './Button';
+import { Text } from './Text';
+
+const SHOWN_MS = { plain: 4000, withAction: 10_000 };
+
+const current = createSignal<{ message: string; action?: Action } | null>(null);
+
+/** Shows a short message at the top of the screen, in place of any earlier one. */
+export function showToast(message: string, action?: Action): void {
+  current.set({ message, action });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function hideToast(): void {
+  current.set(null);
+}
+
+/** Mounted once. It stands at the top, where it can never cover Leave. */
+export function ToastHost(): ReactNode {
+  const toast = useSyncExternalStore(current.subscribe, current.get);
+  const insets = useSafeAreaInsets();
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(hideToast, toast.action ? SHOWN_MS.withAction : SHOWN_MS.plain);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View aria-live="polite" style={[styles.host, { top: insets.top + 60 }]}>
+      {toast && (
+        <View role="status" style={[styles.toast, !toast.action && styles.untouchable]}>
+          <Text variant="bodyStrong" color="onDark" style={styles.message}>
+            {toast.message}
+          </Text>
+          {toast.action && (
+            <Button
+              compact
+              variant="light"
+              label={toast.action.label}
+              onPress={() => {
+                hideToast();
+                toast.action?.onPress();
+              }}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', left: space.lg, right: space.lg, zIndex: 100, pointerEvents: 'box-none' },
+  toast: {
+    ...shadows.raised,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.dark,
+  },
+  untouchable: { pointerEvents: 'none' },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+});

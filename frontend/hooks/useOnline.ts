@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from 'react';
+import { online } from '../services/connectivity';
+
+/** Whether our server can be reached. */
+export function useOnline(): boolean {
+  return useSyncExternalStore(online.subscribe, online.get);
+}

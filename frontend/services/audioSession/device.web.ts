@@ -1,0 +1,8 @@
+import type { AudioDevice } from './types';
+
+/** A browser routes and shares audio by itself. */
+export const device: AudioDevice = {
+  canChooseSpeaker: false,
+  prepare: async () => {},
+  openCall: () => ({ setSpeaker() {}, close() {} }),
+};

@@ -1,0 +1,20 @@
+export interface CallOptions {
+  /** The text of Android's ongoing notification, such as "Blind date in progress". It names nobody. */
+  title: string;
+  /** A cellular call or another app took the audio (true), or gave it back (false). It is not a hang-up. */
+  onInterruption(interrupted: boolean): void;
+}
+
+export interface CallAudio {
+  /** Off means the headset if there is one, else the earpiece. */
+  setSpeaker(on: boolean): void;
+  /** Gives the audio back. Calling it twice does no harm. */
+  close(): void;
+}
+
+/** What differs between a phone and a browser. */
+export interface AudioDevice {
+  canChooseSpeaker: boolean;
+  prepare(use: 'playback' | 'recording'): Promise<void>;
+  openCall(options: CallOptions): CallAudio;
+}

@@ -1,0 +1,6 @@
+import { requestRecordingPermissionsAsync } from 'expo-audio';
+
+/** Asks for the microphone, unless the member has already answered. */
+export async function askForMicrophone(): Promise<boolean> {
+  return (await requestRecordingPermissionsAsync()).granted;
+}

@@ -1,0 +1,3 @@
+import type * as Native from './serverUrl';
+
+export const serverUrl: typeof Native.serverUrl = window.location.origin;
