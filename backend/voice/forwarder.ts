@@ -11,6 +11,16 @@ export type LineEvent =
   /** Packet loss from this line has become, or is no longer, bad enough to hear. */
   | { type: 'quality'; lineId: string; weak: boolean };
 
+/** Counts and costs of the forwarder's process since it last started. */
+export interface ForwarderStats {
+  pid: number;
+  port: number;
+  lines: number;
+  forwardedPackets: number;
+  cpuMicros: number;
+  rssBytes: number;
+}
+
 /** An offer that cannot be answered. The message names the cause and is fit to show. */
 export class BadOffer extends Error {}
 
@@ -30,6 +40,8 @@ export interface Forwarder {
   /** Parts the line and closes it. No `closed` event follows. */
   close(lineId: string): Promise<void>;
   onEvent(listener: (event: LineEvent) => void): void;
+  /** Rejects while the forwarder is down. */
+  stats(): Promise<ForwarderStats>;
   isUp(): boolean;
   stop(): Promise<void>;
 }

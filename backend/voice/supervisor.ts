@@ -1,11 +1,155 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { pathToFileURL } from 'node:url';
 import type { Logger } from 'pino';
-import type { Forwarder } from './forwarder.ts';
+import { BadOffer, type Forwarder, type ForwarderStats, type LineEvent } from './forwarder.ts';
+import type { Command, ListenOptions, Report, Result } from './messages.ts';
 
-export async function startForwarder(options: {
-  host: string;
-  port: number;
-  publicAddress: string | null;
-  log: Logger;
-}): Promise<Forwarder> {
-  throw new Error('SEAM voice');
+const ENTRY = new URL('./forwarderProcess.ts', import.meta.url);
+const TYPESCRIPT_LOADER = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
+const RETRY_MS = 1000;
+const PULSE_MS = 1000;
+/** Counted in pulses rather than time, so that a stall of the server itself is not blamed on the forwarder. */
+const HUNG_AFTER_PULSES = 5;
+
+const DOWN: Result = { failure: { message: 'The audio forwarder is not running.', badOffer: false } };
+
+/** Runs the forwarder as a child process, and starts it again on the same port if it crashes or hangs. */
+class Supervisor implements Forwarder {
+  private child: ChildProcess | null = null;
+  private up = false;
+  private stopped = false;
+  private silentPulses = 0;
+  private timer: NodeJS.Timeout | undefined;
+  private readonly waiting: ((result: Result) => void)[] = [];
+  private readonly lineIds = new Set<string>();
+  private readonly listeners: ((event: LineEvent) => void)[] = [];
+
+  constructor(
+    private listen: ListenOptions,
+    private readonly log: Logger,
+  ) {}
+
+  launch(): Promise<void> {
+    const child = fork(ENTRY, [JSON.stringify(this.listen)], { execArgv: ['--import', TYPESCRIPT_LOADER] });
+    this.child = child;
+    return new Promise((resolve, reject) => {
+      let cause = 'The audio forwarder could not start.';
+      child.on('message', (report: Report) => {
+        this.silentPulses = 0;
+        if (report.type === 'result') this.waiting.shift()?.(report.result);
+        else if (report.type === 'event') this.emit(report.event);
+        else if (report.type === 'cannotListen') cause = report.message;
+        else {
+          this.listen = { ...this.listen, port: report.port };
+          this.up = true;
+          this.timer = setInterval(() => this.pulse(), PULSE_MS);
+          resolve();
+        }
+      });
+      // A write to a dying child fails here; `close` follows and settles whoever waits.
+      child.on('error', (err) => this.log.warn({ err }, 'lost touch with the audio forwarder'));
+      child.once('close', (code, signal) => {
+        this.child = null;
+        if (this.up) this.recover(signal ?? code);
+        else reject(new Error(cause));
+      });
+    });
+  }
+
+  async dial(offerSdp: string): Promise<{ lineId: string; sdp: string }> {
+    const lineId = randomUUID();
+    this.lineIds.add(lineId);
+    const { sdp, failure } = await this.command({ type: 'dial', lineId, sdp: offerSdp });
+    if (sdp) return { lineId, sdp };
+    this.lineIds.delete(lineId);
+    throw failure?.badOffer ? new BadOffer(failure.message) : new Error(failure?.message);
+  }
+
+  async join(lineId: string, otherLineId: string, forMs?: number): Promise<void> {
+    await this.command({ type: 'join', lineId, otherLineId, forMs });
+  }
+
+  async part(lineId: string): Promise<void> {
+    await this.command({ type: 'part', lineId });
+  }
+
+  async mute(lineId: string, muted: boolean): Promise<void> {
+    await this.command({ type: 'mute', lineId, muted });
+  }
+
+  async close(lineId: string): Promise<void> {
+    this.lineIds.delete(lineId);
+    await this.command({ type: 'close', lineId });
+  }
+
+  async stats(): Promise<ForwarderStats> {
+    const { stats, failure } = await this.command({ type: 'stats' });
+    if (!stats) throw new Error(failure?.message);
+    return stats;
+  }
+
+  onEvent(listener: (event: LineEvent) => void): void {
+    this.listeners.push(listener);
+  }
+
+  isUp(): boolean {
+    return this.up;
+  }
+
+  async stop(): Promise<void> {
+    this.stopped = true;
+    clearTimeout(this.timer);
+    if (!this.child) return;
+    this.child.kill('SIGKILL');
+    await once(this.child, 'close');
+  }
+
+  /** Settles only once the command is in force or the process is dead, since either way no packet can follow. */
+  private command(command: Command): Promise<Result> {
+    if (!this.up || this.stopped) return Promise.resolve(DOWN);
+    this.child?.send(command);
+    return new Promise((resolve) => this.waiting.push(resolve));
+  }
+
+  private emit(event: LineEvent): void {
+    if (!this.lineIds.has(event.lineId)) return;
+    if (event.type === 'closed') this.lineIds.delete(event.lineId);
+    for (const listener of this.listeners) listener(event);
+  }
+
+  private pulse(): void {
+    if (++this.silentPulses > HUNG_AFTER_PULSES) this.child?.kill('SIGKILL');
+    else if (this.waiting.length === 0) void this.command({ type: 'stats' });
+  }
+
+  private recover(exit: string | number | null): void {
+    this.up = false;
+    clearInterval(this.timer);
+    for (const settle of this.waiting.splice(0)) settle(DOWN);
+    if (this.stopped) return;
+    this.log.error({ exit }, 'the audio forwarder stopped; starting it again');
+    this.relaunch();
+    for (const lineId of [...this.lineIds]) this.emit({ type: 'closed', lineId });
+  }
+
+  private relaunch(): void {
+    this.launch().catch((err: unknown) => {
+      if (this.stopped) return;
+      this.log.error({ err }, 'the audio forwarder could not start again');
+      this.timer = setTimeout(() => this.relaunch(), RETRY_MS);
+    });
+  }
+}
+
+/** Resolves once the forwarder holds its UDP port, or rejects with one sentence that says why it cannot. */
+export async function startForwarder({
+  log,
+  ...listen
+}: ListenOptions & { log: Logger }): Promise<Forwarder> {
+  const supervisor = new Supervisor(listen, log);
+  await supervisor.launch();
+  return supervisor;
 }

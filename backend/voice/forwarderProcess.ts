@@ -1,0 +1,58 @@
+import { BadOffer } from './forwarder.ts';
+import { openMediaPort } from './mediaPort.ts';
+import type { Command, ListenOptions, Report, Result } from './messages.ts';
+import { Switchboard } from './Switchboard.ts';
+
+function report(message: Report): void {
+  process.send?.(message);
+}
+
+function messageOf(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+function carryOut(switchboard: Switchboard, command: Command): Result {
+  switch (command.type) {
+    case 'dial':
+      try {
+        return { sdp: switchboard.dial(command.lineId, command.sdp) };
+      } catch (error) {
+        return { failure: { message: messageOf(error), badOffer: error instanceof BadOffer } };
+      }
+    case 'stats':
+      return { stats: switchboard.stats() };
+    case 'join':
+      switchboard.join(command.lineId, command.otherLineId, command.forMs);
+      return {};
+    case 'part':
+      switchboard.part(command.lineId);
+      return {};
+    case 'mute':
+      switchboard.mute(command.lineId, command.muted);
+      return {};
+    case 'close':
+      switchboard.close(command.lineId);
+      return {};
+  }
+}
+
+/** An ordinary exit waits for the library's threads, and audio must not outlive the server by a moment. */
+function die(): void {
+  process.kill(process.pid, 'SIGKILL');
+}
+
+process.on('disconnect', die);
+if (!process.connected) die();
+// Ctrl-C reaches the whole process group; the server decides when audio stops.
+process.on('SIGINT', () => {});
+
+try {
+  const mediaPort = await openMediaPort(JSON.parse(process.argv[2] ?? '') as ListenOptions);
+  const switchboard = new Switchboard(mediaPort, (event) => report({ type: 'event', event }));
+  process.on('message', (command: Command) =>
+    report({ type: 'result', result: carryOut(switchboard, command) }),
+  );
+  report({ type: 'ready', port: mediaPort.port });
+} catch (error) {
+  process.send?.({ type: 'cannotListen', message: messageOf(error) } satisfies Report, die);
+}
