@@ -1,0 +1,37 @@
+import { expect, test } from 'vitest';
+import { LINE } from './profile.ts';
+import { QUESTIONS } from './promptCatalogue.ts';
+import { findQuestion, openingQuestion, questionAfter, searchQuestions } from './prompts.ts';
+
+const SUNDAY = 'What does your ideal Sunday look like?';
+
+test('there are at least 60 different questions that fit the limit, each with its own hint', () => {
+  expect(QUESTIONS.length).toBeGreaterThanOrEqual(60);
+  expect(new Set(QUESTIONS.map(({ hint }) => hint)).size).toBe(QUESTIONS.length);
+  for (const question of QUESTIONS) {
+    expect(findQuestion(question.text)).toBe(question);
+    expect(question.text.length).toBeLessThanOrEqual(LINE.question);
+  }
+});
+
+test('search forgives case and a typo, and reads themes and hints', () => {
+  expect(searchQuestions(' SUNDYA ')[0].text).toBe(SUNDAY);
+  expect(searchQuestions('housemate')[0].text).toMatch(/morning/);
+  expect(searchQuestions('values').map(({ theme }) => theme)).toContain('Values');
+  expect(searchQuestions('qqqq')).toEqual([]);
+});
+
+test('"show me another" goes through every free question before it repeats', () => {
+  const seen = [openingQuestion('a member', [SUNDAY])];
+  while (seen.length < QUESTIONS.length) seen.push(questionAfter(seen.at(-1), [SUNDAY.toUpperCase()]));
+  expect(new Set(seen).size).toBe(QUESTIONS.length - 1);
+  expect(seen).not.toContain(SUNDAY);
+});
+
+test('a question that has left the catalogue still has a next one', () => {
+  expect(questionAfter('An old question?', [])).toBe(SUNDAY);
+});
+
+test('members start from different questions', () => {
+  expect(openingQuestion('a', [])).not.toBe(openingQuestion('b', []));
+});
