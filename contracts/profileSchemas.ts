@@ -2,6 +2,7 @@ import Joi from 'joi';
 import { fold } from './fold.ts';
 import { hobbyKey, mergeHobbies } from './hobbies.ts';
 import { AGE, COUNT, TEXT } from './limits.ts';
+import { mediaKeySchema } from './mediaSchemas.ts';
 import {
   GENDERS,
   type Gender,
@@ -17,7 +18,6 @@ import { textSchema } from './text.ts';
 /** Repeats are merged before hobbies are counted, so a list may arrive longer than it is stored. */
 const MOST_HOBBIES_SENT = COUNT.hobbies * 5;
 const LONGEST_LINK = 500;
-const LONGEST_KEY = 100;
 
 function listOf<Item>(item: Joi.Schema<Item>, limit: number, things: string): Joi.ArraySchema<Item[]> {
   return Joi.array<Item[]>()
@@ -107,8 +107,6 @@ export const showSchema: Joi.ObjectSchema<Show> = Joi.object<Show>({
   summary: textSchema({ min: 0, max: TEXT.showSummary, multiline: true }).default('').label('Your summary'),
 });
 
-const keySchema = Joi.string().max(LONGEST_KEY);
-
 /** The body of `PATCH /me/profile`. It yields the values as they are stored. */
 export const profilePatchSchema: Joi.ObjectSchema<ProfilePatch> = Joi.object<ProfilePatch>({
   firstName: firstNameSchema,
@@ -116,12 +114,12 @@ export const profilePatchSchema: Joi.ObjectSchema<ProfilePatch> = Joi.object<Pro
   seeking: seekingSchema,
   ageMin: soughtAgeSchema.label('The youngest age'),
   ageMax: soughtAgeSchema.label('The oldest age'),
-  cityId: keySchema.label('The city'),
-  photoKeys: listOf<string>(keySchema, COUNT.photos, 'photos')
+  cityId: Joi.string().label('The city'),
+  photoKeys: listOf<string>(mediaKeySchema, COUNT.photos, 'photos')
     .min(1)
     .unique()
     .messages({ 'array.min': 'Keep at least one photo.', 'array.unique': 'This photo is there twice.' }),
-  voiceIntroKey: keySchema.allow(null),
+  voiceIntroKey: mediaKeySchema.allow(null),
   whatMatters: whatMattersSchema,
   hobbies: listOf<string>(hobbySchema, COUNT.hobbies, 'hobbies').max(MOST_HOBBIES_SENT).custom(mergeAndCount),
   prompts: listOf(promptSchema, COUNT.prompts, 'prompts')

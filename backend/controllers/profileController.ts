@@ -1,13 +1,16 @@
+import type { Me } from '@audio-dating/contracts/account';
 import type { PublicProfile } from '@audio-dating/contracts/profile';
 import { profilePatchSchema } from '@audio-dating/contracts/profileSchemas';
 import { idSchema } from '@audio-dating/contracts/text';
+import { meFor } from '../services/accounts/me.ts';
 import { updateProfile } from '../services/profiles/updateProfile.ts';
 import { profileFor } from '../services/profiles/views.ts';
 import { notFound, parse } from '../services/refusal.ts';
 import type { MemberCall } from './controller.ts';
 
-export async function patchProfile({ ctx, req, userId }: MemberCall): Promise<void> {
+export async function patchProfile({ ctx, req, userId }: MemberCall): Promise<Me> {
   await updateProfile(ctx, userId, parse(profilePatchSchema, req.body));
+  return meFor(ctx, userId);
 }
 
 export async function getProfile({ ctx, req, userId }: MemberCall): Promise<PublicProfile> {

@@ -3,6 +3,7 @@ import { fitEachOther, type Preferences } from '@audio-dating/contracts/preferen
 import { BlindDate } from '../../models/BlindDate.ts';
 import { Block } from '../../models/Block.ts';
 import { orderedPair } from '../../models/fields.ts';
+import { Like } from '../../models/Like.ts';
 import { Match } from '../../models/Match.ts';
 import { Profile, type ProfileRecord } from '../../models/Profile.ts';
 import { Report } from '../../models/Report.ts';
@@ -61,7 +62,7 @@ async function showsInDiscover(viewerId: string, subjectId: string, now: Date): 
   const mine = viewer && preferencesOf(viewer, now);
   const theirs = preferencesOf(subject, now);
   if (mine && theirs && fitEachOther(mine, theirs)) return true;
-  return false; // SEAM profile
+  return Boolean(await Like.exists({ fromUser: subjectId, toUser: viewerId, kind: 'like' }));
 }
 
 /** The one rule of who may see whom: never when kept apart; else through an open Reveal, a match or Discover. */

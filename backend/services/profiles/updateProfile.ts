@@ -1,3 +1,4 @@
+import { roundCoordinate } from '@audio-dating/contracts/city';
 import { hobbyKey } from '@audio-dating/contracts/hobbies';
 import { VOICE } from '@audio-dating/contracts/limits';
 import type { ProfilePatch } from '@audio-dating/contracts/profile';
@@ -29,12 +30,11 @@ function place({ cityId }: ProfilePatch): Changes {
   const city = findCity(cityId);
   if (!city)
     throw new Refusal(400, 'invalid', "We don't know this city. Choose one from the list.", 'cityId');
-  const rounded = (degrees: number): number => Math.round(degrees * 100) / 100;
   return {
     cityId: city.id,
     city: city.name,
-    lat: rounded(city.lat),
-    lng: rounded(city.lng),
+    lat: roundCoordinate(city.lat),
+    lng: roundCoordinate(city.lng),
     timeZone: city.timeZone,
   };
 }
