@@ -37,6 +37,8 @@ export interface Me {
   termsAccepted: boolean;
   /** A moderator has yet to decide the member's verification. */
   verificationPending: boolean;
+  /** A moderator's last decision on it was no. */
+  verificationRefused: boolean;
 }
 
 /** `GET /auth/options`: what Welcome may offer on this server. */

@@ -1,5 +1,8 @@
 import Joi from 'joi';
 import { SIGN_IN_CODE } from './limits.ts';
+import { mediaKeySchema } from './mediaSchemas.ts';
+import { idSchema } from './text.ts';
+import { SELFIE, type SelfieAttempt } from './verification.ts';
 
 const EARLIEST_BIRTH_DATE = '1900-01-01';
 
@@ -53,4 +56,21 @@ export const birthDateSchema = Joi.object<{ birthDate: string }>({
 
 export const verifiedSchema = Joi.object<{ verified: boolean }>({
   verified: Joi.boolean().strict().required(),
+});
+
+export const selfieAttemptSchema = Joi.object<SelfieAttempt>({
+  challengeId: idSchema.required(),
+  selfieKeys: Joi.array().items(mediaKeySchema).length(SELFIE.poses).unique().required(),
+});
+
+export const reviewRequestSchema = Joi.object<{ selfieKey?: string }>({ selfieKey: mediaKeySchema });
+
+/** Only what is needed to look a WebAuthn credential up. The server's WebAuthn library checks the rest. */
+export const passkeyAnswerSchema = Joi.object<{ credential: object }>({
+  credential: Joi.object({
+    id: Joi.string().max(1400).required(),
+    response: Joi.object({ clientDataJSON: Joi.string().required() }).unknown().required(),
+  })
+    .unknown()
+    .required(),
 });

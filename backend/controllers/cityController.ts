@@ -5,12 +5,12 @@ import { nearestCity, searchCities } from '../services/cities/cities.ts';
 import { parse, Refusal } from '../services/refusal.ts';
 import type { MemberCall } from './controller.ts';
 
-export function getCities({ req }: MemberCall): Page<City> {
-  return { items: searchCities(parse(citySearchSchema, req.query).q) };
+export async function getCities({ req }: MemberCall): Promise<Page<City>> {
+  return { items: await searchCities(parse(citySearchSchema, req.query).q) };
 }
 
-export function getNearestCity({ req }: MemberCall): City {
-  const city = nearestCity(parse(positionSchema, req.query));
+export async function getNearestCity({ req }: MemberCall): Promise<City> {
+  const city = await nearestCity(parse(positionSchema, req.query));
   if (!city) throw new Refusal(404, 'no_city_near', "We couldn't find a city near you. Type one instead.");
   return city;
 }

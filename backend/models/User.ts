@@ -15,6 +15,12 @@ export interface UserRecord {
   demo: boolean;
   termsAcceptedAt: Date | null;
   createdAt: Date;
+  deletedAt: Date | null;
+  /** When the erasure job next has work on a deleted account. */
+  eraseAt: Date | null;
+  /** Of a deleted account: the keyed hash of its address, and the status that a new sign-up takes over. */
+  emailHash: string | null;
+  formerStatus: Exclude<AccountStatus, 'deleted'> | null;
 }
 
 const schema = new Schema<UserRecord>(
@@ -29,6 +35,10 @@ const schema = new Schema<UserRecord>(
     demo: { type: Boolean, default: false },
     termsAcceptedAt: { type: Date, default: null },
     createdAt: { type: Date, required: true },
+    deletedAt: { type: Date, default: null },
+    eraseAt: { type: Date, default: null, index: true },
+    emailHash: { type: String, default: null, index: true },
+    formerStatus: { type: String, default: null },
   },
   { versionKey: false },
 );

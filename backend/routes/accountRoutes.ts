@@ -1,6 +1,13 @@
 import { getMe, putBirthDate, putTerms } from '../controllers/accountController.ts';
 import { getCities, getNearestCity } from '../controllers/cityController.ts';
-import { putVerified } from '../controllers/verificationController.ts';
+import {
+  getReviews,
+  postChallenge,
+  postReviewRequest,
+  postSelfies,
+  putReviewDecision,
+  putVerified,
+} from '../controllers/verificationController.ts';
 import type { Route } from './route.ts';
 
 export const accountRoutes: Route[] = [
@@ -10,4 +17,9 @@ export const accountRoutes: Route[] = [
   { method: 'get', path: '/cities', access: 'active', controller: getCities },
   { method: 'get', path: '/cities/nearest', access: 'active', controller: getNearestCity },
   { method: 'put', path: '/staff/members/:id/verified', access: 'staff', controller: putVerified },
+  { method: 'post', path: '/me/verification/challenge', access: 'active', controller: postChallenge },
+  { method: 'post', path: '/me/verification', access: 'active', controller: postSelfies },
+  { method: 'post', path: '/me/verification/review', access: 'active', controller: postReviewRequest },
+  { method: 'get', path: '/staff/verifications', access: 'staff', controller: getReviews },
+  { method: 'put', path: '/staff/verifications/:id', access: 'staff', controller: putReviewDecision },
 ];

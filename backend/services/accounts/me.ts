@@ -2,13 +2,18 @@ import type { Me } from '@audio-dating/contracts/account';
 import { ageAt } from '@audio-dating/contracts/age';
 import { Profile } from '../../models/Profile.ts';
 import { User } from '../../models/User.ts';
+import { Verification } from '../../models/Verification.ts';
 import type { Context } from '../context.ts';
 import { missingFor } from '../profiles/listing.ts';
 import { toOwnProfile } from '../profiles/views.ts';
 import { isStaff, signedOut } from './sessions.ts';
 
 export async function meFor(ctx: Context, userId: string): Promise<Me> {
-  const [user, profile] = await Promise.all([User.findById(userId).lean(), Profile.findById(userId).lean()]);
+  const [user, profile, verification] = await Promise.all([
+    User.findById(userId).lean(),
+    Profile.findById(userId).lean(),
+    Verification.findById(userId).lean(),
+  ]);
   if (!user) throw signedOut();
   return {
     id: user._id,
@@ -23,6 +28,7 @@ export async function meFor(ctx: Context, userId: string): Promise<Me> {
     demo: user.demo,
     email: user.authId,
     termsAccepted: Boolean(user.termsAcceptedAt),
-    verificationPending: false,
+    verificationPending: Boolean(verification?.review),
+    verificationRefused: Boolean(verification?.refused),
   };
 }

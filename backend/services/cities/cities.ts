@@ -1,15 +1,9 @@
 import { readFileSync } from 'node:fs';
+import { setImmediate } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
 import type { City } from '@audio-dating/contracts/city';
-import {
-  cellKey,
-  type CityRecord,
-  distanceKm,
-  foldName,
-  fromRow,
-  type Position,
-  TABLE_FILE,
-} from './cityTable.ts';
+import { fold } from '@audio-dating/contracts/fold';
+import { cellKey, type CityRecord, distanceKm, fromRow, type Position, TABLE_FILE } from './cityTable.ts';
 
 const RESULTS = 10;
 const CANDIDATES = 60;
@@ -30,25 +24,35 @@ function citiesWith(text: string, limit: number): CityRecord[] {
   return found;
 }
 
+/** One pass over the table takes milliseconds, so other work gets its turn between passes. */
+async function searchEach(texts: string[], limit: number): Promise<CityRecord[][]> {
+  const results: CityRecord[][] = [];
+  for (const text of texts) {
+    await setImmediate();
+    results.push(citiesWith(text, limit));
+  }
+  return results;
+}
+
 function toCity({ id, name, region, countryCode }: CityRecord): City {
   return { id, name, area: [region, countries.of(countryCode)].filter(Boolean).join(', ') };
 }
 
 function liesIn(city: CityRecord, area: string): boolean {
   const names = [city.region, city.countryCode, countries.of(city.countryCode) ?? ''];
-  return area !== '' && names.some((name) => foldName(name).startsWith(area));
+  return area !== '' && names.some((name) => fold(name).startsWith(area));
 }
 
 /** A closer match is worth a city ten times the size, and the right state or country outweighs both. */
-function rank(name: string, area: string): CityRecord[] {
+async function rank(name: string, area: string): Promise<CityRecord[]> {
   const closestLast = [`|${name}`, `|=${name}`, `|${name}|`, `|=${name}|`];
   const scored = new Map<string, { city: CityRecord; score: number }>();
-  closestLast.forEach((text, closeness) => {
-    for (const city of citiesWith(text, CANDIDATES)) {
+  for (const [closeness, cities] of (await searchEach(closestLast, CANDIDATES)).entries()) {
+    for (const city of cities) {
       const score = closeness + Math.log10(city.population + 1) + (liesIn(city, area) ? 10 : 0);
       scored.set(city.id, { city, score });
     }
-  });
+  }
   return [...scored.values()].sort((one, other) => other.score - one.score).map(({ city }) => city);
 }
 
@@ -57,27 +61,29 @@ export function findCity(id: string): CityRecord | undefined {
 }
 
 /** Best first. Words after the name, as in "Paris, TX" or "london canada", choose among namesakes. */
-export function searchCities(query: string): City[] {
+export async function searchCities(query: string): Promise<City[]> {
   const words = query
     .split(/[\s,]+/)
-    .map(foldName)
+    .map(fold)
     .filter(Boolean)
     .slice(0, MAX_QUERY_WORDS);
   for (let length = words.length; length > 0; length--) {
-    const found = rank(words.slice(0, length).join(''), words.slice(length).join(''));
+    const found = await rank(words.slice(0, length).join(''), words.slice(length).join(''));
     if (found.length > 0) return found.slice(0, RESULTS).map(toCity);
   }
   return [];
 }
 
 /** A large city reaches further than a small one, or the middle of Tokyo would be one of its suburbs. */
-export function nearestCity(position: Position): City | undefined {
+export async function nearestCity(position: Position): Promise<City | undefined> {
   const steps = [-1, 0, 1];
   const remoteness = (city: CityRecord): number =>
     (distanceKm(position, city) + 2) / Math.sqrt(city.population + 1);
-  const [nearest] = steps
-    .flatMap((north) => steps.map((east) => ({ lat: position.lat + north, lng: position.lng + east })))
-    .flatMap((cell) => citiesWith(`|${cellKey(cell)}|`, Infinity))
+  const cells = steps.flatMap((north) =>
+    steps.map((east) => `|${cellKey({ lat: position.lat + north, lng: position.lng + east })}|`),
+  );
+  const [nearest] = (await searchEach(cells, Infinity))
+    .flat()
     .sort((one, other) => remoteness(one) - remoteness(other));
   return nearest && toCity(nearest);
 }

@@ -1,8 +1,10 @@
 /**
  * The format of `cities.tsv.gz`: one city a line, largest first. The last column lists the keys by which the
  * city is found, as `|@cell|=name|spelling|spelling|`, so a look-up is a byte search and nothing is parsed
- * or indexed at start-up.
+ * or indexed at start-up. Keys are made by `fold`, so a change to it needs a new extract.
  */
+
+import { fold } from '@audio-dating/contracts/fold';
 
 export interface Position {
   lat: number;
@@ -23,15 +25,6 @@ export const TABLE_FILE = new URL('./cities.tsv.gz', import.meta.url);
 
 const KM_PER_DEGREE = 111.2;
 
-/** A name without case, accents, spaces or punctuation. */
-export function foldName(name: string): string {
-  return name
-    .normalize('NFKD')
-    .toUpperCase()
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
-}
-
 /** The key of the one-degree square that holds a position. */
 export function cellKey({ lat, lng }: Position): string {
   return `@${Math.floor(lat)},${(Math.floor(lng) + 360) % 360}`;
@@ -45,8 +38,8 @@ export function distanceKm(one: Position, other: Position): number {
 
 export function toRow(city: CityRecord, spellings: string[]): string {
   const { id, name, region, countryCode, lat, lng, population, timeZone } = city;
-  const others = new Set(spellings.map(foldName).filter((key) => key && key !== foldName(name)));
-  const keys = ['', cellKey(city), `=${foldName(name)}`, ...others, ''].join('|');
+  const others = new Set(spellings.map(fold).filter((key) => key && key !== fold(name)));
+  const keys = ['', cellKey(city), `=${fold(name)}`, ...others, ''].join('|');
   return [id, name, region, countryCode, lat, lng, population, timeZone, keys].join('\t');
 }
 

@@ -1,0 +1,52 @@
+import type { PasskeyEntry, SignedIn } from '@audio-dating/contracts/account';
+import { passkeyAnswerSchema } from '@audio-dating/contracts/accountSchemas';
+import type { Page } from '@audio-dating/contracts/api';
+import { idSchema } from '@audio-dating/contracts/text';
+import type { AuthenticationResponseJSON, RegistrationResponseJSON } from '@simplewebauthn/server';
+import {
+  addPasskey,
+  beginAddingPasskey,
+  beginPasskeySignIn,
+  checkPasskey,
+  listPasskeys,
+  removePasskey,
+} from '../services/accounts/passkeys.ts';
+import { androidAssetLinks, appleAssociation } from '../services/accounts/relyingParty.ts';
+import { openSession } from '../services/accounts/sessions.ts';
+import { parse } from '../services/refusal.ts';
+import type { MemberCall, PublicCall } from './controller.ts';
+
+export function postSignInOptions({ ctx }: PublicCall): Promise<object> {
+  return beginPasskeySignIn(ctx);
+}
+
+export async function postSignIn({ ctx, req }: PublicCall): Promise<SignedIn> {
+  const { credential } = parse(passkeyAnswerSchema, req.body);
+  const userId = await checkPasskey(ctx, credential as AuthenticationResponseJSON);
+  return { token: await openSession(ctx, userId) };
+}
+
+export function postPasskeyOptions({ ctx, userId }: MemberCall): Promise<object> {
+  return beginAddingPasskey(ctx, userId);
+}
+
+export function postPasskey({ ctx, req, userId }: MemberCall): Promise<PasskeyEntry> {
+  const { credential } = parse(passkeyAnswerSchema, req.body);
+  return addPasskey(ctx, userId, credential as RegistrationResponseJSON);
+}
+
+export async function getPasskeys({ userId }: MemberCall): Promise<Page<PasskeyEntry>> {
+  return { items: await listPasskeys(userId) };
+}
+
+export function deletePasskey({ req, userId }: MemberCall): Promise<void> {
+  return removePasskey(userId, parse(idSchema.label('id'), req.params.id));
+}
+
+export function getAppleAssociation({ ctx }: PublicCall): object {
+  return appleAssociation(ctx.settings);
+}
+
+export function getAndroidAssetLinks({ ctx }: PublicCall): object {
+  return androidAssetLinks(ctx.settings);
+}
