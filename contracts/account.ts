@@ -61,3 +61,5 @@ export interface PasskeyEntry {
   createdAt: IsoTime;
   lastUsedAt: IsoTime | null;
 }
+
+export const EXPORT_FILE_NAME = 'audio-dating-data.zip';

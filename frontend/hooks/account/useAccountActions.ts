@@ -1,0 +1,27 @@
+import type { Me } from '@audio-dating/contracts/account';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { downloadMyData } from '../../services/account/dataDownload';
+import { http } from '../../services/http';
+import { setMe } from '../../services/me';
+import { signOut } from '../../services/session';
+
+type Action = UseMutationResult<void, Error, void>;
+
+export function useAcceptTerms(): Action {
+  return useMutation({ mutationFn: async () => setMe((await http.put<Me>('/me/terms')).data) });
+}
+
+export function useDataDownload(): Action {
+  return useMutation({ mutationFn: downloadMyData });
+}
+
+/** `onDeleted` is called even though the screen that asked has gone by then. */
+export function useDeleteAccount(onDeleted: () => void): Action {
+  return useMutation({
+    mutationFn: async () => {
+      await http.delete('/me');
+      await signOut();
+      onDeleted();
+    },
+  });
+}
