@@ -2,12 +2,27 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{contracts,backend,scripts,bench,admin-panel}/**/*.test.ts'],
-    globalSetup: 'backend/test/support/sharedMongo.ts',
-    // Mongoose's connection belongs to the process, so each file gets a process of its own.
-    pool: 'forks',
-    testTimeout: 60_000,
-    hookTimeout: 90_000,
-    expect: { poll: { timeout: 20_000, interval: 25 } },
+    projects: [
+      {
+        test: {
+          name: 'server',
+          include: ['{contracts,backend,scripts,bench,admin-panel}/**/*.test.ts'],
+          globalSetup: 'backend/test/support/sharedMongo.ts',
+          // Mongoose's connection belongs to the process, so each file gets a process of its own.
+          pool: 'forks',
+          testTimeout: 60_000,
+          hookTimeout: 90_000,
+          expect: { poll: { timeout: 20_000, interval: 25 } },
+        },
+      },
+      {
+        test: {
+          name: 'native',
+          include: ['frontend/checks/**/*.test.ts'],
+          testTimeout: 600_000,
+          hookTimeout: 600_000,
+        },
+      },
+    ],
   },
 });

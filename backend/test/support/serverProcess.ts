@@ -75,6 +75,7 @@ export async function startServerProcess(overrides: Env = {}) {
       return child.pid as number;
     },
     output: () => output,
+    isRunning: () => !hasExited(),
     start,
     kill,
     async restart(signal?: NodeJS.Signals) {

@@ -1,0 +1,125 @@
+import { test as base, expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
+import { HeadlessMember, type MemberOptions } from '../../backend/headless/HeadlessMember.ts';
+import { startServerProcess, type ServerProcess } from '../../backend/test/support/serverProcess.ts';
+import type { Env } from '../../backend/test/support/testEnv.ts';
+import { launchChromium, PHONE_CONTEXT, signedIn, type BrowserOptions } from './browser.ts';
+import { Guard } from './guard.ts';
+
+export { expect };
+export { expectAccessible, screenshot } from './looks.ts';
+
+/** `microphone` and `args` give the page a browser of its own, since Chromium takes them only at launch. */
+export interface PageOptions extends BrowserOptions {
+  /** Signs the page in. */
+  token?: string;
+  /** Another address for the server, such as a proxy's. */
+  url?: string;
+  path?: string;
+  context?: BrowserContextOptions;
+  /** Runs before the page loads, for init scripts, routes and listeners. */
+  prepare?: (page: Page) => unknown;
+}
+
+interface Fixtures {
+  /** Settings for the server, as in `test.use({ serverEnv: { DATE_SECONDS: '8' } })`. */
+  serverEnv: Env;
+  /** Starts with an empty database. Otherwise tests with the same settings share a server and its members. */
+  freshServer: boolean;
+  server: ServerProcess;
+  guard: Guard;
+  /** A member with no screen, ready for Happy Hour. */
+  headless: (options?: MemberOptions) => Promise<HeadlessMember>;
+  /** A page on a device of its own. */
+  openPage: (options?: PageOptions) => Promise<Page>;
+  /** A signed-in page for a new, ready member. `member` calls the API as them, and has no socket open. */
+  openMember: (options?: MemberOptions & PageOptions) => Promise<{ page: Page; member: HeadlessMember }>;
+}
+
+interface WorkerFixtures {
+  running: { server?: ServerProcess; settings?: string };
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  serverEnv: [{}, { option: true }],
+  freshServer: [false, { option: true }],
+
+  running: [
+    async ({}, use) => {
+      const running: WorkerFixtures['running'] = {};
+      await use(running);
+      await running.server?.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  server: [
+    async ({ running, serverEnv, freshServer }, use, testInfo) => {
+      const settings = JSON.stringify(serverEnv);
+      if (!running.server?.isRunning() || freshServer || running.settings !== settings) {
+        await running.server?.stop();
+        Object.assign(running, { server: await startServerProcess(serverEnv), settings });
+      }
+      const server = running.server as ServerProcess;
+      const loggedBefore = server.output().length;
+      await use(server);
+      const logged = server.output().slice(loggedBefore);
+      if (logged && testInfo.status !== testInfo.expectedStatus)
+        await testInfo.attach('server log', { body: logged });
+    },
+    { timeout: 120_000 },
+  ],
+
+  baseURL: ({ server }, use) => use(server.url),
+
+  guard: async ({}, use) => {
+    const guard = new Guard();
+    await use(guard);
+    expect(guard.faults).toEqual([]);
+  },
+
+  context: async ({ context, guard }, use) => {
+    guard.watch(context);
+    await use(context);
+  },
+
+  headless: async ({ server }, use) => {
+    const members: HeadlessMember[] = [];
+    await use(async (options) => {
+      const member = await HeadlessMember.create(server.url, options);
+      members.push(member);
+      return member;
+    });
+    // The next test's members cannot meet these, because only connected members are paired.
+    for (const member of members) member.close();
+  },
+
+  openPage: async ({ browser, server, guard }, use) => {
+    const opened: Pick<Browser, 'close'>[] = [];
+    await use(async ({ token, url = server.url, path = '/app/', microphone, args, ...options } = {}) => {
+      const own = microphone || args ? await launchChromium({ microphone, args }) : undefined;
+      const context = await (own ?? browser).newContext({
+        ...PHONE_CONTEXT,
+        ...(microphone === 'denied' && { permissions: [] }),
+        baseURL: url,
+        storageState: token ? signedIn(url, token) : undefined,
+        ...options.context,
+      });
+      opened.push(context, ...(own ? [own] : []));
+      guard.watch(context);
+      const page = await context.newPage();
+      await options.prepare?.(page);
+      await page.goto(path);
+      return page;
+    });
+    for (const each of opened) await each.close();
+  },
+
+  openMember: async ({ headless, openPage }, use) => {
+    await use(async ({ url, path, microphone, args, context, prepare, ...memberOptions } = {}) => {
+      const member = await headless({ connect: false, ...memberOptions });
+      await member.ok('PUT', '/me/terms');
+      const page = await openPage({ token: member.token, url, path, microphone, args, context, prepare });
+      return { page, member };
+    });
+  },
+});

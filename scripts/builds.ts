@@ -1,0 +1,77 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { dirname, join, relative } from 'node:path';
+import { CONSOLE_DIR, ROOT_DIR, WEB_APP_DIR } from '../backend/config/paths.ts';
+import { SetupError } from '../backend/config/setupError.ts';
+import { run, tool, type Command } from './run.ts';
+
+export interface Build {
+  name: string;
+  /** Its parent folder holds the sources. */
+  outDir: string;
+  command(outDir: string): Command;
+}
+
+const BUILDS: Build[] = [
+  {
+    name: 'web app',
+    outDir: WEB_APP_DIR,
+    command: (outDir) => tool('expo', ['export', '--platform', 'web', '--output-dir', outDir]),
+  },
+  { name: 'console', outDir: CONSOLE_DIR, command: (outDir) => tool('vite', ['build', '--outDir', outDir]) },
+];
+
+const SHARED_SOURCES = [join(ROOT_DIR, 'contracts'), join(ROOT_DIR, 'package-lock.json')];
+const NOT_SOURCE =
+  /^(\..*|node_modules|dist|dist-\d+|android|ios|test|checks|.*\.test\.tsx?|.*\.tsbuildinfo)$/;
+const STAMP = '.sources';
+
+function filesUnder(path: string): string[] {
+  if (path.endsWith('.json')) return [path];
+  return readdirSync(path, { withFileTypes: true })
+    .filter(({ name }) => !NOT_SOURCE.test(name))
+    .flatMap((entry) => (entry.isDirectory() ? filesUnder(join(path, entry.name)) : join(path, entry.name)));
+}
+
+/** By content, since a checkout or a copy changes times without changing anything. */
+function fingerprint({ outDir }: Build): string {
+  const hash = createHash('sha256');
+  for (const file of [dirname(outDir), ...SHARED_SOURCES].flatMap(filesUnder).sort()) {
+    hash.update(relative(ROOT_DIR, file)).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+/** Builds beside the old output and then swaps, so that a failed or interrupted build leaves it whole. */
+export async function buildIfStale(build: Build): Promise<boolean> {
+  const sources = fingerprint(build);
+  const stamp = join(build.outDir, STAMP);
+  const isFresh = (): boolean => existsSync(stamp) && readFileSync(stamp, 'utf8') === sources;
+  if (isFresh()) return false;
+
+  console.log(`Building the ${build.name}…`);
+  const draft = `${build.outDir}-${process.pid}`;
+  try {
+    const { ok, output } = await run(build.command(draft), {
+      cwd: dirname(build.outDir),
+      env: { NODE_ENV: 'production' },
+    });
+    if (!ok) throw new SetupError(`${output}\nThe ${build.name} did not build.`);
+    writeFileSync(join(draft, STAMP), sources);
+    const builtMeanwhile = isFresh();
+    if (!builtMeanwhile) {
+      rmSync(build.outDir, { recursive: true, force: true });
+      renameSync(draft, build.outDir);
+    }
+    return true;
+  } finally {
+    rmSync(draft, { recursive: true, force: true });
+  }
+}
+
+export async function buildApps(): Promise<void> {
+  const present = BUILDS.filter(({ outDir }) =>
+    ['index.html', 'index.ts'].some((file) => existsSync(join(dirname(outDir), file))),
+  );
+  await Promise.all(present.map(buildIfStale));
+}

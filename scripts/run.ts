@@ -1,0 +1,36 @@
+import { spawn, type SpawnOptions } from 'node:child_process';
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { ROOT_DIR } from '../backend/config/paths.ts';
+
+export type Command = [program: string, ...args: string[]];
+
+export interface Outcome {
+  ok: boolean;
+  /** Empty when the output went straight to the terminal. */
+  output: string;
+}
+
+const QUIET_TOOLS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+/** The command of an installed package, run with this Node and no shell. */
+export function tool(packageName: string, args: string[], binName = packageName): Command {
+  const manifest = join(ROOT_DIR, 'node_modules', packageName, 'package.json');
+  const { bin } = JSON.parse(readFileSync(manifest, 'utf8')) as { bin: string | Record<string, string> };
+  const script = typeof bin === 'string' ? bin : bin[binName];
+  return [process.execPath, join(dirname(manifest), script ?? ''), ...args];
+}
+
+export async function run([program, ...args]: Command, options: SpawnOptions = {}): Promise<Outcome> {
+  const child = spawn(program, args, {
+    cwd: ROOT_DIR,
+    stdio: ['ignore', 'pipe', 'pipe'],
+    ...options,
+    env: { ...process.env, ...QUIET_TOOLS, ...options.env },
+  });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => (output += chunk));
+  const [code] = await once(child, 'close');
+  return { ok: code === 0, output };
+}

@@ -1,0 +1,5 @@
+import { exitAfter } from '../backend/config/setupError.ts';
+import { runServer } from '../backend/runServer.ts';
+import { buildApps } from './builds.ts';
+
+await exitAfter(() => runServer(buildApps));
