@@ -7,9 +7,9 @@ import ts from 'typescript-eslint';
 const REACT = ['frontend/**/*.{ts,tsx}', 'admin-panel/**/*.{ts,tsx}'];
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', 'frontend/checks/**'];
 
-// tsc and the import rules check imports, and typescript-eslint is set up once for every package.
+// Only Expo's React rules: tsc checks imports, and typescript-eslint is set up once for every package.
 const expoRules = expo
-  .filter(({ plugins = {} }) => ['react', 'react-hooks', 'expo'].some((name) => name in plugins))
+  .filter(({ rules = {} }) => Object.keys(rules).some((rule) => /^(react|expo)\//.test(rule)))
   .map((config) => ({ ...config, files: REACT }));
 
 export default defineConfig(
@@ -30,6 +30,7 @@ export default defineConfig(
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     rules: {
       eqeqeq: ['error', 'smart'],
+      'react/no-unescaped-entities': 'off',
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', varsIgnorePattern: '^_', ignoreRestSiblings: true },

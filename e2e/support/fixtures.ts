@@ -28,7 +28,7 @@ interface Fixtures {
   server: ServerProcess;
   guard: Guard;
   /** A member with no screen, ready for Happy Hour. */
-  headless: (options?: MemberOptions) => Promise<HeadlessMember>;
+  makeMember: (options?: MemberOptions) => Promise<HeadlessMember>;
   /** A page on a device of its own. */
   openPage: (options?: PageOptions) => Promise<Page>;
   /** A signed-in page for a new, ready member. `member` calls the API as them, and has no socket open. */
@@ -82,7 +82,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     await use(context);
   },
 
-  headless: async ({ server }, use) => {
+  makeMember: async ({ server }, use) => {
     const members: HeadlessMember[] = [];
     await use(async (options) => {
       const member = await HeadlessMember.create(server.url, options);
@@ -114,9 +114,9 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     for (const each of opened) await each.close();
   },
 
-  openMember: async ({ headless, openPage }, use) => {
+  openMember: async ({ makeMember, openPage }, use) => {
     await use(async ({ url, path, microphone, args, context, prepare, ...memberOptions } = {}) => {
-      const member = await headless({ connect: false, ...memberOptions });
+      const member = await makeMember({ connect: false, ...memberOptions });
       await member.ok('PUT', '/me/terms');
       const page = await openPage({ token: member.token, url, path, microphone, args, context, prepare });
       return { page, member };
