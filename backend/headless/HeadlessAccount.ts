@@ -1,8 +1,10 @@
 import type { Me } from '@audio-dating/contracts/account';
-import type { ApiError, Page } from '@audio-dating/contracts/api';
+import type { ApiError } from '@audio-dating/contracts/api';
 import { AGE } from '@audio-dating/contracts/limits';
 import { GENDERS, type ProfilePatch } from '@audio-dating/contracts/profile';
 import { makePhoto, makeVoice } from './sampleMedia.ts';
+
+const LONDON = '2643743';
 
 export interface Answer<Body> {
   status: number;
@@ -77,16 +79,9 @@ export class HeadlessAccount {
     return target.key;
   }
 
-  async findCity(name: string): Promise<string> {
-    const { items } = await this.ok<Page<{ id: string }>>('GET', `/cities?q=${encodeURIComponent(name)}`);
-    if (!items[0]) throw new Error(`No city is called ${name}.`);
-    return items[0].id;
-  }
-
   /** Fills in all that a complete profile needs. Any two members made with the defaults fit each other. */
   async completeProfile(profile: ProfilePatch = {}): Promise<void> {
-    const [cityId, photoKeys, voiceIntroKey] = await Promise.all([
-      profile.cityId ?? this.findCity('London'),
+    const [photoKeys, voiceIntroKey] = await Promise.all([
       profile.photoKeys ??
         makePhoto().then(async (photo) => [await this.upload('photo', photo, 'image/jpeg')]),
       'voiceIntroKey' in profile
@@ -96,11 +91,11 @@ export class HeadlessAccount {
     await this.ok('PATCH', '/me/profile', {
       firstName: 'Robin',
       gender: 'woman',
+      cityId: LONDON,
       seeking: GENDERS,
       ageMin: AGE.min,
       ageMax: AGE.max,
       ...profile,
-      cityId,
       photoKeys: photoKeys.length > 0 ? photoKeys : undefined,
       voiceIntroKey: voiceIntroKey ?? undefined,
     });

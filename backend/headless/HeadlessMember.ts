@@ -59,7 +59,7 @@ export class HeadlessMember extends HeadlessAccount {
     } = options;
     const member = await HeadlessMember.signIn(url, email);
     await member.ok('PUT', '/me/birth-date', { birthDate });
-    await member.completeProfile(profile);
+    await Promise.all([member.ok('PUT', '/me/terms'), member.completeProfile(profile)]);
     if (verified)
       await (await moderatorOf(url)).ok('PUT', `/staff/members/${member.id}/verified`, { verified });
     if (connect) await member.connect();

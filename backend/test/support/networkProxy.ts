@@ -1,0 +1,184 @@
+import { createHash } from 'node:crypto';
+import { createSocket, type Socket as UdpSocket } from 'node:dgram';
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+
+const LOOPBACK = '127.0.0.1';
+
+/** What a proxy does to traffic. It reads them at each packet, so they can be changed at any time. */
+export interface Conditions {
+  /** Each way, so the round trip grows by twice this. */
+  delayMs: number;
+  /** The share of datagrams lost on the way to the server, and on the way back. TCP hides loss, and has none. */
+  lossUp: number;
+  lossDown: number;
+  /** Nothing passes and nobody is told. Datagrams are lost; TCP is held up, as it is by a real outage. */
+  blackhole: boolean;
+  seed: number;
+}
+
+export const clearConditions = (changes: Partial<Conditions> = {}): Conditions => ({
+  delayMs: 0,
+  lossUp: 0,
+  lossDown: 0,
+  blackhole: false,
+  seed: 1,
+  ...changes,
+});
+
+/** Numbers from 0 up to 1, the same for the same seed. */
+export function seededRandom(seed: number | string) {
+  let drawn = 0;
+  return () => createHash('sha1').update(`${seed}:${drawn++}`).digest().readUInt32BE() / 2 ** 32;
+}
+
+/** Relays datagrams between any number of clients and one port on loopback. */
+export async function startUdpProxy(targetPort: number, conditions = clearConditions()) {
+  const front = createSocket('udp4');
+  const flows = new Map<string, { back: UdpSocket; dead: boolean }>();
+  const draw = {
+    lossUp: seededRandom(`up ${conditions.seed}`),
+    lossDown: seededRandom(`down ${conditions.seed}`),
+  };
+  let stopped = false;
+
+  function carry(flow: { dead: boolean }, way: keyof typeof draw, send: () => void) {
+    if (flow.dead || conditions.blackhole || (conditions[way] > 0 && draw[way]() < conditions[way])) return;
+    if (conditions.delayMs > 0) setTimeout(() => stopped || send(), conditions.delayMs);
+    else send();
+  }
+
+  function openFlow(port: number, address: string) {
+    const flow = { back: createSocket('udp4').bind(0, LOOPBACK), dead: false };
+    flow.back.on('message', (datagram) => {
+      proxy.down.datagrams += 1;
+      proxy.down.bytes += datagram.length;
+      carry(flow, 'lossDown', () => front.send(datagram, port, address));
+    });
+    flows.set(`${address}:${port}`, flow);
+    return flow;
+  }
+
+  front.on('message', (datagram, { port, address }) => {
+    const flow = flows.get(`${address}:${port}`) ?? openFlow(port, address);
+    proxy.up.datagrams += 1;
+    proxy.up.bytes += datagram.length;
+    carry(flow, 'lossUp', () => flow.back.send(datagram, proxy.targetPort, LOOPBACK));
+  });
+  await once(front.bind(0, LOOPBACK), 'listening');
+
+  const proxy = {
+    port: front.address().port,
+    targetPort,
+    conditions,
+    /** All that was sent each way, lost or not, without IP and UDP headers. */
+    up: { datagrams: 0, bytes: 0 },
+    down: { datagrams: 0, bytes: 0 },
+    /** Silences every client seen so far, for good. New ones get through. */
+    abandonFlows: () => flows.forEach((flow) => (flow.dead = true)),
+    stop() {
+      stopped = true;
+      front.close();
+      for (const { back } of flows.values()) back.close();
+    },
+  };
+  return proxy;
+}
+
+/** Relays connections to one port on loopback. `rewrite` sees what the server sends. */
+export async function startTcpProxy(
+  targetPort: number,
+  conditions = clearConditions(),
+  rewrite = (chunk: Buffer) => chunk,
+) {
+  const connections = new Set<{ client: Socket; server: Socket; dead: boolean }>();
+
+  function pipe(from: Socket, to: Socket, connection: { dead: boolean }, change = (chunk: Buffer) => chunk) {
+    const held: { chunk: Buffer | null; due: number }[] = [];
+    let timer: NodeJS.Timeout | undefined;
+    function release() {
+      clearTimeout(timer);
+      if (connection.dead || to.destroyed) return;
+      while (held[0] && held[0].due <= performance.now() && !conditions.blackhole) {
+        const chunk = held.shift()?.chunk;
+        if (chunk) to.write(chunk);
+        else to.end();
+      }
+      if (held[0]) timer = setTimeout(release, conditions.blackhole ? 20 : held[0].due - performance.now());
+    }
+    function hold(chunk: Buffer | null) {
+      held.push({ chunk, due: performance.now() + conditions.delayMs });
+      release();
+    }
+    from.on('data', (chunk: Buffer) => hold(change(chunk)));
+    // A reset reaches the other side as the close that follows it.
+    from.on('error', () => {});
+    from.on('close', () => hold(null));
+  }
+
+  const front = createServer({ noDelay: true }, (client) => {
+    const connection = {
+      client,
+      server: connect({ port: targetPort, host: LOOPBACK, noDelay: true }),
+      dead: false,
+    };
+    connections.add(connection);
+    pipe(client, connection.server, connection);
+    pipe(connection.server, client, connection, rewrite);
+  });
+  await once(front.listen(0, LOOPBACK), 'listening');
+
+  return {
+    port: (front.address() as AddressInfo).port,
+    conditions,
+    /** The clients' connections break, and the server is not told. */
+    abandonFlows() {
+      for (const connection of connections) {
+        connection.dead = true;
+        connection.client.destroy();
+      }
+    },
+    stop() {
+      front.close();
+      for (const { client, server } of connections) [client, server].forEach((socket) => socket.destroy());
+    },
+  };
+}
+
+export type Link = Awaited<ReturnType<typeof startLink>>;
+
+/**
+ * One member's own network. Whoever uses `link.url` in place of the server's address has their requests, socket
+ * and audio pass through it, and nobody else does.
+ */
+export async function startLink(serverUrl: string, changes: Partial<Conditions> = {}) {
+  const conditions = clearConditions(changes);
+  const udp = await startUdpProxy(0, conditions);
+
+  // Free ports have five digits, so the frame that carries the answer keeps its length.
+  function divertAudio(chunk: Buffer) {
+    const text = chunk.toString('latin1').replace(/(?<= 127\.0\.0\.1 )\d{5}(?= typ host)/g, (port) => {
+      udp.targetPort = Number(port);
+      return String(udp.port);
+    });
+    return Buffer.from(text, 'latin1');
+  }
+  const url = new URL(serverUrl);
+  const tcp = await startTcpProxy(Number(url.port), conditions, divertAudio);
+  url.port = String(tcp.port);
+
+  return {
+    url: url.origin,
+    conditions,
+    udp,
+    /** As from Wi-Fi to mobile data: what is open never works again, and what is opened next does. */
+    changeNetwork() {
+      udp.abandonFlows();
+      tcp.abandonFlows();
+    },
+    stop() {
+      udp.stop();
+      tcp.stop();
+    },
+  };
+}
