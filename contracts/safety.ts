@@ -3,6 +3,15 @@ import type { IsoTime } from './api.ts';
 export const REPORT_REASONS = ['offensive', 'harassment', 'fake', 'scam', 'underage', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
+export const REASON_LABELS: Record<ReportReason, string> = {
+  offensive: 'Offensive',
+  harassment: 'Harassment',
+  fake: 'Fake profile',
+  scam: 'Scam',
+  underage: 'Under 18',
+  other: 'Something else',
+};
+
 export const REPORT_CONTEXTS = ['date', 'chat', 'profile', 'room'] as const;
 export type ReportContext = (typeof REPORT_CONTEXTS)[number];
 
@@ -14,7 +23,11 @@ export interface ReportRequest {
   reason: ReportReason;
   note?: string;
   block?: boolean;
+  /** Chosen by the app, so that sending the report again adds nothing. */
+  clientId?: string;
 }
+
+export type ReportTarget = Pick<ReportRequest, 'context' | 'contextId' | 'reportedId'>;
 
 export type BlockRequest = { blockedId: string } | { dateId: string };
 

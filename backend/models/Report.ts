@@ -2,6 +2,7 @@ import type { ReportContext, ReportReason } from '@audio-dating/contracts/safety
 import { model, Schema } from 'mongoose';
 import { uuidField } from './fields.ts';
 
+/** One member's complaint about another. Its own fields are the first telling; each telling is a `ReportEntry`. */
 export interface ReportRecord {
   _id: string;
   reporterId: string;
@@ -15,6 +16,10 @@ export interface ReportRecord {
   dateId: string | null;
   /** The files among its evidence, which are not erased while it holds them. */
   heldKeys: string[];
+  /** Set when either member deletes their account: the evidence goes then, even if the report is still open. */
+  evidenceUntil: Date | null;
+  reasons: ReportReason[];
+  lastToldAt: Date;
   createdAt: Date;
 }
 
@@ -30,11 +35,19 @@ const schema = new Schema<ReportRecord>(
     status: { type: String, default: 'open' },
     dateId: { type: String, default: null },
     heldKeys: [String],
+    evidenceUntil: { type: Date, default: null },
+    reasons: [String],
+    lastToldAt: Date,
     createdAt: { type: Date, required: true },
   },
   { versionKey: false },
 );
 
 schema.index({ reporterId: 1, reportedId: 1 });
+schema.index({ reportedId: 1, reporterId: 1 }, { unique: true, partialFilterExpression: { status: 'open' } });
+schema.index({ reportedId: 1, createdAt: -1 });
+schema.index({ status: 1, createdAt: -1 });
+schema.index({ heldKeys: 1 });
+schema.index({ evidenceUntil: 1 });
 
 export const Report = model<ReportRecord>('Report', schema);

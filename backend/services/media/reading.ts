@@ -4,7 +4,8 @@ import { Media, type MediaRecord } from '../../models/Media.ts';
 import { Report } from '../../models/Report.ts';
 import { User } from '../../models/User.ts';
 import type { ByteRange } from '../../storage/storage.ts';
-import { requireMatch } from '../chat/matches.ts';
+import { isStaff } from '../accounts/sessions.ts';
+import { requireThread } from '../chat/matches.ts';
 import type { Context } from '../context.ts';
 import { canSee } from '../profiles/access.ts';
 import { notFound, Refusal } from '../refusal.ts';
@@ -17,9 +18,9 @@ export interface Viewer {
   staff: boolean;
 }
 
-async function inMatch(ctx: Context, viewerId: string, matchId: string): Promise<boolean> {
+async function inThread(viewerId: string, matchId: string): Promise<boolean> {
   try {
-    await requireMatch(ctx, viewerId, matchId);
+    await requireThread(viewerId, matchId);
     return true;
   } catch (error) {
     if (error instanceof Refusal) return false;
@@ -30,7 +31,7 @@ async function inMatch(ctx: Context, viewerId: string, matchId: string): Promise
 async function memberMayRead(ctx: Context, viewerId: string, media: MediaRecord): Promise<boolean> {
   if (media.state !== 'ready') return false;
   if (media.ownerId === viewerId) return true;
-  if (media.kind === 'voiceMessage') return media.matchId !== null && inMatch(ctx, viewerId, media.matchId);
+  if (media.kind === 'voiceMessage') return media.matchId !== null && inThread(viewerId, media.matchId);
   return media.kind !== 'selfie' && canSee(ctx, viewerId, media.ownerId);
 }
 
@@ -47,7 +48,7 @@ async function requireReadable(ctx: Context, { viewerId, staff }: Viewer, key: s
   ]);
   if (!media || !viewer) throw notFound('file');
   const allowed = staff
-    ? ctx.settings.staffEmails.includes(viewer.authId) && (await staffMayRead(media))
+    ? isStaff(ctx, viewer) && (await staffMayRead(media))
     : await memberMayRead(ctx, viewerId, media);
   if (!allowed) throw notFound('file');
   return media;

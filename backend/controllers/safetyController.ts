@@ -1,0 +1,29 @@
+import type { Page } from '@audio-dating/contracts/api';
+import type { BlockedEntry } from '@audio-dating/contracts/safety';
+import { blockSchema, reportSchema } from '@audio-dating/contracts/safetySchemas';
+import { idSchema } from '@audio-dating/contracts/text';
+import { parse } from '../services/refusal.ts';
+import { block, listBlocks, unblock } from '../services/safety/blocks.ts';
+import { report } from '../services/safety/reports.ts';
+import { acknowledgeWarning } from '../services/safety/standing.ts';
+import type { MemberCall } from './controller.ts';
+
+export function postReport({ ctx, userId, req }: MemberCall): Promise<void> {
+  return report(ctx, userId, parse(reportSchema, req.body));
+}
+
+export function postBlock({ ctx, userId, req }: MemberCall): Promise<void> {
+  return block(ctx, userId, parse(blockSchema, req.body));
+}
+
+export async function getBlocks({ userId }: MemberCall): Promise<Page<BlockedEntry>> {
+  return { items: await listBlocks(userId) };
+}
+
+export function deleteBlock({ ctx, userId, req }: MemberCall): Promise<void> {
+  return unblock(ctx, userId, parse(idSchema.label('id'), req.params.id));
+}
+
+export function deleteWarning({ ctx, userId }: MemberCall): Promise<void> {
+  return acknowledgeWarning(ctx, userId);
+}

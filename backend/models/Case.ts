@@ -1,0 +1,18 @@
+import { model, Schema } from 'mongoose';
+
+/** Where moderation of one member stands. */
+export interface CaseRecord {
+  /** The member's id. */
+  _id: string;
+  /** Rises with each report and each moderator's action, so that nobody acts on a stale view. */
+  version: number;
+  /** Suspended by the count of reports, and not yet reviewed. */
+  autoSuspended: boolean;
+}
+
+const schema = new Schema<CaseRecord>(
+  { _id: String, version: { type: Number, default: 0 }, autoSuspended: { type: Boolean, default: false } },
+  { versionKey: false },
+);
+
+export const Case = model<CaseRecord>('Case', schema);

@@ -1,0 +1,60 @@
+import type { BlockedEntry, BlockRequest } from '@audio-dating/contracts/safety';
+import { BlindDate } from '../../models/BlindDate.ts';
+import { Block } from '../../models/Block.ts';
+import { Profile } from '../../models/Profile.ts';
+import { undoMatch } from '../chat/matches.ts';
+import type { Context } from '../context.ts';
+import { canSee } from '../profiles/access.ts';
+import { notFound } from '../refusal.ts';
+import { type Subject, subjectById, subjectOfDate } from './subjects.ts';
+
+/** Stores the block, and nothing more. */
+export async function storeBlock(ctx: Context, blockerId: string, { memberId, dateId }: Subject): Promise<void> {
+  const named = dateId === null && (await canSee(ctx, blockerId, memberId));
+  const identity = { blockerId, blockedId: memberId, dateId };
+  const fresh = { named, createdAt: ctx.clock.now(), liftedAt: null };
+  await Block.updateOne({ ...identity, liftedAt: { $ne: null } }, fresh);
+  await Block.updateOne(identity, { $setOnInsert: fresh }, { upsert: true });
+}
+
+/** Ends whatever the two have: a date, a Reveal, a room and a match. The cause must be stored already. */
+export async function endContact(
+  ctx: Context,
+  userId: string,
+  otherId: string,
+  cause: 'reported' | 'blocked',
+): Promise<void> {
+  await ctx.live.separate(userId, otherId, cause);
+  await undoMatch(ctx, userId, otherId);
+}
+
+export async function block(ctx: Context, userId: string, request: BlockRequest): Promise<void> {
+  const subject =
+    'dateId' in request
+      ? await subjectOfDate(ctx, userId, request.dateId)
+      : await subjectById(userId, request.blockedId);
+  await storeBlock(ctx, userId, subject);
+  await endContact(ctx, userId, subject.memberId, 'blocked');
+}
+
+/** The blocks in force, newest first. No entry holds a member's id. */
+export async function listBlocks(blockerId: string): Promise<BlockedEntry[]> {
+  const blocks = await Block.find({ blockerId, liftedAt: null }).sort({ createdAt: -1 }).lean();
+  const [profiles, dates] = await Promise.all([
+    Profile.find({ _id: { $in: blocks.flatMap((one) => (one.named ? one.blockedId : [])) } }, 'firstName').lean(),
+    BlindDate.find({ _id: { $in: blocks.flatMap((one) => one.dateId ?? []) } }, 'startedAt').lean(),
+  ]);
+  const names = new Map(profiles.map((profile) => [profile._id, profile.firstName]));
+  const starts = new Map(dates.map((date) => [date._id, date.startedAt]));
+  return blocks.map(({ _id: id, blockedId, dateId, named, createdAt }) =>
+    dateId
+      ? { id, label: 'Blind date', at: (starts.get(dateId) ?? createdAt).toISOString() }
+      : { id, label: (named && names.get(blockedId)) || 'A member', at: createdAt.toISOString() },
+  );
+}
+
+/** Lifts a block. It brings back no match, and the two are still never paired. */
+export async function unblock(ctx: Context, blockerId: string, blockId: string): Promise<void> {
+  const { matchedCount } = await Block.updateOne({ _id: blockId, blockerId }, { liftedAt: ctx.clock.now() });
+  if (matchedCount === 0) throw notFound('block');
+}

@@ -1,0 +1,64 @@
+import type { DateFacts, Evidence, ProfileCopy } from '@audio-dating/contracts/staff';
+import { BlindDate } from '../../models/BlindDate.ts';
+import { Media } from '../../models/Media.ts';
+import { Message } from '../../models/Message.ts';
+import { Profile, type ProfileRecord } from '../../models/Profile.ts';
+import { Report } from '../../models/Report.ts';
+import { ReportEntry } from '../../models/ReportEntry.ts';
+import type { Context } from '../context.ts';
+import { releaseMedia } from '../media/claim.ts';
+import { contentOf } from '../profiles/views.ts';
+import type { Subject } from './subjects.ts';
+
+const MESSAGES_KEPT = 200;
+
+export function copyOf(profile: ProfileRecord): ProfileCopy {
+  return { ...contentOf(profile), firstName: profile.firstName ?? null };
+}
+
+function roleOf(userId: string, { memberId }: Subject): 'reporter' | 'reported' {
+  return userId === memberId ? 'reported' : 'reporter';
+}
+
+export async function gatherEvidence(subject: Subject): Promise<Evidence> {
+  const { memberId, matchId } = subject;
+  const [profile, latest] = await Promise.all([
+    Profile.findById(memberId).lean(),
+    matchId ? Message.find({ matchId }).sort({ seq: -1 }).limit(MESSAGES_KEPT).lean() : [],
+  ]);
+  return {
+    profile: profile && copyOf(profile),
+    messages: latest.toReversed().map(({ senderId, text, audioKey, sentAt }) => ({
+      from: roleOf(senderId, subject),
+      text,
+      audioKey,
+      sentAt: sentAt.toISOString(),
+    })),
+  };
+}
+
+export function keysIn({ profile, messages }: Evidence): string[] {
+  const keys = [...(profile?.photoKeys ?? []), profile?.voiceIntroKey, ...messages.map((one) => one.audioKey)];
+  return keys.filter((key) => typeof key === 'string');
+}
+
+/** Dates are never recorded, so their length and ending are all that a moderator has. */
+export async function dateFacts(ctx: Context, subject: Subject): Promise<DateFacts | null> {
+  const date = subject.dateId && (await BlindDate.findById(subject.dateId).lean());
+  if (!date) return null;
+  const lengthMs = (date.endedAt ?? ctx.clock.now()).getTime() - date.startedAt.getTime();
+  return {
+    durationSec: Math.floor(lengthMs / 1000),
+    endedBy: date.endedBy ? roleOf(date.endedBy, subject) : null,
+    endReason: date.endReason ?? null,
+  };
+}
+
+/** Erases the reports' copies, and the files that only they were keeping. */
+export async function dropEvidence(ctx: Context, reportIds: string[]): Promise<void> {
+  const reports = { _id: { $in: reportIds } };
+  const keys = await Report.distinct('heldKeys', reports);
+  await ReportEntry.updateMany({ reportId: { $in: reportIds } }, { evidence: null });
+  await Report.updateMany(reports, { heldKeys: [] });
+  await releaseMedia(ctx, await Media.distinct('_id', { _id: { $in: keys }, state: 'released' }));
+}

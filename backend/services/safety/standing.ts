@@ -1,0 +1,67 @@
+import type { AccountNotice } from '@audio-dating/contracts/account';
+import { SAFETY } from '@audio-dating/contracts/limits';
+import { Case } from '../../models/Case.ts';
+import { Report } from '../../models/Report.ts';
+import { User } from '../../models/User.ts';
+import { revokeSessions } from '../accounts/sessions.ts';
+import { announceToMatches } from '../chat/matches.ts';
+import type { Context } from '../context.ts';
+import { refreshListing } from '../profiles/listing.ts';
+import { recordStaffAction } from '../staff/audit.ts';
+
+const UNDER_REVIEW: AccountNotice = {
+  kind: 'suspended',
+  reason: 'Several members have reported your account. It is paused until a moderator has reviewed it.',
+};
+
+/** Makes a stored change of standing take effect everywhere, at once. */
+async function enforce(ctx: Context, userId: string, restricted: boolean): Promise<void> {
+  await refreshListing(ctx, userId);
+  if (restricted) {
+    await ctx.live.evict(userId);
+    await revokeSessions(ctx, userId);
+  } else {
+    ctx.notify.send(userId, 'account:changed', {});
+  }
+  await announceToMatches(ctx, userId);
+}
+
+/**
+ * Warns, suspends or bans the member, or with null restores them. A deleted member keeps only the notice, which
+ * applies if they sign up again.
+ */
+export async function setStanding(ctx: Context, userId: string, notice: AccountNotice | null): Promise<void> {
+  const status = !notice || notice.kind === 'warned' ? 'active' : notice.kind;
+  await User.updateOne({ _id: userId, status: { $ne: 'deleted' } }, { status, notice });
+  await User.updateOne({ _id: userId, status: 'deleted' }, { notice });
+  await Case.updateOne({ _id: userId }, { autoSuspended: false });
+  await enforce(ctx, userId, status !== 'active');
+}
+
+/** Only reports by verified, active members count, and each member has one open report per person. */
+export async function suspendIfOftenReported(ctx: Context, userId: string): Promise<void> {
+  const since = new Date(ctx.clock.now().getTime() - SAFETY.reportWindowDays * 86_400_000);
+  const reporters = await Report.distinct('reporterId', {
+    reportedId: userId,
+    status: 'open',
+    lastToldAt: { $gte: since },
+  });
+  if (reporters.length < SAFETY.reportsToSuspend) return;
+  const counted = await User.countDocuments({ _id: { $in: reporters }, status: 'active', verified: true });
+  if (counted < SAFETY.reportsToSuspend) return;
+
+  const { modifiedCount } = await User.updateOne(
+    { _id: userId, status: 'active' },
+    { status: 'suspended', notice: UNDER_REVIEW },
+  );
+  if (modifiedCount === 0) return;
+  await Case.updateOne({ _id: userId }, { autoSuspended: true, $inc: { version: 1 } }, { upsert: true });
+  await recordStaffAction(ctx, null, 'autoSuspend', { memberId: userId });
+  await enforce(ctx, userId, true);
+}
+
+/** The member has read their warning. */
+export async function acknowledgeWarning(ctx: Context, userId: string): Promise<void> {
+  await User.updateOne({ _id: userId, 'notice.kind': 'warned' }, { notice: null });
+  ctx.notify.send(userId, 'account:changed', {});
+}

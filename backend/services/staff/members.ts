@@ -1,0 +1,70 @@
+import { ageAt } from '@audio-dating/contracts/age';
+import type { Page } from '@audio-dating/contracts/api';
+import type { Evidence, MemberCase, MemberSummary } from '@audio-dating/contracts/staff';
+import { AuditEntry } from '../../models/AuditEntry.ts';
+import { Case } from '../../models/Case.ts';
+import { Flag } from '../../models/Flag.ts';
+import { Profile } from '../../models/Profile.ts';
+import { Report } from '../../models/Report.ts';
+import { ReportEntry } from '../../models/ReportEntry.ts';
+import { User } from '../../models/User.ts';
+import type { Context } from '../context.ts';
+import { notFound } from '../refusal.ts';
+import { copyOf } from '../safety/evidence.ts';
+import { pageFrom } from './paging.ts';
+import { loadMembers, toAuditItems, toStaffFlag, toStaffReports } from './views.ts';
+
+/** The most reports, flags and past actions shown on one member's page. */
+const SHOWN = 100;
+
+/** Ignores case and accents. */
+const LOOSELY = { locale: 'en', strength: 1 };
+
+/** A range, not a pattern, so that nothing typed has a special meaning. */
+const startingWith = (text: string): { $gte: string; $lt: string } => ({ $gte: text, $lt: `${text}\uffff` });
+
+/** Members whose first name or email address starts with the text, or whose id it is. The newest come first. */
+export async function searchMembers(text: string, offset: number): Promise<Page<MemberSummary>> {
+  const typed = text.toLowerCase();
+  const named = text ? await Profile.distinct('_id', { firstName: startingWith(text) }).collation(LOOSELY) : [];
+  const query = User.find({
+    status: { $ne: 'deleted' },
+    $or: [{ _id: { $in: [...named, typed] } }, { authId: startingWith(typed) }],
+  });
+  return pageFrom(offset, query.select('_id').sort({ createdAt: -1, _id: 1 }).lean(), async (users) => {
+    const ids = users.map((user) => user._id);
+    return ids.map(await loadMembers(ids));
+  });
+}
+
+export async function memberCase(ctx: Context, memberId: string): Promise<MemberCase> {
+  // Read first, so that the version is never newer than what is shown with it.
+  const version = (await Case.findById(memberId).lean())?.version ?? 0;
+  const [user, member, profile, open, closed, flags, history] = await Promise.all([
+    User.findById(memberId).lean(),
+    loadMembers([memberId]),
+    Profile.findById(memberId).lean(),
+    Report.find({ reportedId: memberId, status: 'open' }).sort({ createdAt: -1 }).limit(SHOWN).lean(),
+    Report.find({ reportedId: memberId, status: { $ne: 'open' } }).sort({ createdAt: -1 }).limit(SHOWN).lean(),
+    Flag.find({ memberId, open: true }).sort({ createdAt: -1 }).limit(SHOWN).lean(),
+    AuditEntry.find({ memberId }).sort({ at: -1 }).limit(SHOWN).lean(),
+  ]);
+  if (!user) throw notFound('member');
+  return {
+    member: member(memberId),
+    version,
+    age: user.birthDate ? ageAt(user.birthDate, ctx.clock.now()) : null,
+    city: profile?.city ?? null,
+    notice: user.notice && { kind: user.notice.kind, reason: user.notice.reason },
+    profile: profile && copyOf(profile),
+    reports: await toStaffReports([...open, ...closed]),
+    flags: flags.map(toStaffFlag),
+    history: await toAuditItems(history),
+  };
+}
+
+export async function evidenceOf(entryId: string): Promise<Evidence> {
+  const entry = await ReportEntry.findById(entryId).lean();
+  if (!entry?.evidence) throw notFound('evidence');
+  return entry.evidence;
+}

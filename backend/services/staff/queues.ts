@@ -1,0 +1,79 @@
+import type { Page } from '@audio-dating/contracts/api';
+import type { ReportReason } from '@audio-dating/contracts/safety';
+import type {
+  AuditItem,
+  CaseSummary,
+  FlaggedMember,
+  Overview,
+  ReportStatus,
+  StaffReport,
+} from '@audio-dating/contracts/staff';
+import { AuditEntry } from '../../models/AuditEntry.ts';
+import { Case } from '../../models/Case.ts';
+import { Flag, type FlagRecord } from '../../models/Flag.ts';
+import { Report } from '../../models/Report.ts';
+import { User } from '../../models/User.ts';
+import { countPendingReviews } from '../accounts/verification.ts';
+import { pageFrom } from './paging.ts';
+import { loadMembers, toAuditItems, toStaffFlag, toStaffReports } from './views.ts';
+
+export async function overview(): Promise<Overview> {
+  const [openReports, autoSuspended, flagged, pendingVerifications, active, suspended, banned] = await Promise.all([
+    Report.countDocuments({ status: 'open' }),
+    Case.countDocuments({ autoSuspended: true }),
+    Flag.distinct('memberId', { open: true }),
+    countPendingReviews(),
+    User.countDocuments({ status: 'active' }),
+    User.countDocuments({ status: 'suspended' }),
+    User.countDocuments({ status: 'banned' }),
+  ]);
+  const members = { active, suspended, banned };
+  return { openReports, autoSuspended, flaggedMembers: flagged.length, pendingVerifications, members };
+}
+
+export function listReports(offset: number, status?: ReportStatus): Promise<Page<StaffReport>> {
+  const query = Report.find(status ? { status } : {}).sort({ createdAt: -1, _id: 1 });
+  return pageFrom(offset, query.lean(), toStaffReports);
+}
+
+/** Open reports by person: underage first, then the automatically suspended, then the longest waiting. */
+export function listCases(offset: number): Promise<Page<CaseSummary>> {
+  const query = Report.aggregate<{ _id: string; openReports: number; reasons: ReportReason[][]; since: Date }>()
+    .match({ status: 'open' })
+    .group({
+      _id: '$reportedId',
+      openReports: { $sum: 1 },
+      reasons: { $addToSet: '$reasons' },
+      underage: { $max: { $in: ['underage', '$reasons'] } },
+      since: { $min: '$createdAt' },
+    })
+    .lookup({ from: Case.collection.name, localField: '_id', foreignField: '_id', as: 'case' })
+    .addFields({ autoSuspended: { $in: [true, '$case.autoSuspended'] } })
+    .sort({ underage: -1, autoSuspended: -1, since: 1, _id: 1 });
+  return pageFrom(offset, query, async (rows) => {
+    const member = await loadMembers(rows.map((row) => row._id));
+    return rows.map(({ _id, openReports, reasons, since }) => ({
+      member: member(_id),
+      openReports,
+      reasons: [...new Set(reasons.flat())].sort(),
+      since: since.toISOString(),
+    }));
+  });
+}
+
+/** Members with open flags, the longest waiting first. */
+export function listFlagged(offset: number): Promise<Page<FlaggedMember>> {
+  const query = Flag.aggregate<{ _id: string; openFlags: number; first: FlagRecord }>()
+    .match({ open: true })
+    .sort({ createdAt: 1 })
+    .group({ _id: '$memberId', openFlags: { $sum: 1 }, first: { $first: '$$ROOT' } })
+    .sort({ 'first.createdAt': 1, _id: 1 });
+  return pageFrom(offset, query, async (rows) => {
+    const member = await loadMembers(rows.map((row) => row._id));
+    return rows.map(({ _id, openFlags, first }) => ({ member: member(_id), openFlags, first: toStaffFlag(first) }));
+  });
+}
+
+export function listAudit(offset: number): Promise<Page<AuditItem>> {
+  return pageFrom(offset, AuditEntry.find().sort({ at: -1, _id: 1 }).lean(), toAuditItems);
+}

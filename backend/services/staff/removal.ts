@@ -1,0 +1,42 @@
+import type { OwnProfile, ProfilePatch } from '@audio-dating/contracts/profile';
+import type { MemberAction, TextField } from '@audio-dating/contracts/staff';
+
+/** Matches and chats need some name to show. The member can choose a new one. */
+const PLAIN_NAME = 'Member';
+
+function without<Item>(items: Item[], unwanted: (item: Item) => boolean): Item[] | null {
+  return items.some(unwanted) ? items.filter((item) => !unwanted(item)) : null;
+}
+
+function withoutText(profile: OwnProfile, field: TextField, text: string): ProfilePatch | null {
+  switch (field) {
+    case 'firstName':
+      return profile.firstName === text ? { firstName: PLAIN_NAME } : null;
+    case 'whatMatters':
+      return profile.whatMatters === text ? { whatMatters: '' } : null;
+    case 'hobby': {
+      const hobbies = without(profile.hobbies, (hobby) => hobby === text);
+      return hobbies && { hobbies };
+    }
+    case 'prompt': {
+      const prompts = without(profile.prompts, ({ question }) => question === text);
+      return prompts && { prompts };
+    }
+    case 'song': {
+      const songs = without(profile.songs, ({ title }) => title === text);
+      return songs && { songs };
+    }
+    case 'show': {
+      const shows = without(profile.shows, ({ title }) => title === text);
+      return shows && { shows };
+    }
+  }
+}
+
+/** The change that takes one thing off a profile, or null if it is not there. Things are named, not counted, since the member may have reordered them. */
+export function withoutContent(profile: OwnProfile, request: MemberAction): ProfilePatch | null {
+  if (request.action === 'removeText') return withoutText(profile, request.field, request.text);
+  if (request.action !== 'removePhoto') return profile.voiceIntroKey ? { voiceIntroKey: null } : null;
+  const photoKeys = without(profile.photoKeys, (key) => key === request.key);
+  return photoKeys && { photoKeys };
+}
