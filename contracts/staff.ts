@@ -20,7 +20,7 @@ export interface MemberSummary {
   autoSuspended: boolean;
 }
 
-export interface ProfileCopy extends ProfileContent {
+export interface ProfileCopy extends Omit<ProfileContent, 'voiceIntroSec'> {
   firstName: string | null;
 }
 

@@ -7,13 +7,13 @@ import { Report } from '../../models/Report.ts';
 import { ReportEntry } from '../../models/ReportEntry.ts';
 import type { Context } from '../context.ts';
 import { releaseMedia } from '../media/claim.ts';
-import { contentOf } from '../profiles/views.ts';
 import type { Subject } from './subjects.ts';
 
 const MESSAGES_KEPT = 200;
 
 export function copyOf(profile: ProfileRecord): ProfileCopy {
-  return { ...contentOf(profile), firstName: profile.firstName ?? null };
+  const { firstName = null, photoKeys, voiceIntroKey, whatMatters, hobbies, prompts, songs, shows } = profile;
+  return { firstName, photoKeys, voiceIntroKey, whatMatters, hobbies, prompts, songs, shows };
 }
 
 function roleOf(userId: string, { memberId }: Subject): 'reporter' | 'reported' {
@@ -38,7 +38,11 @@ export async function gatherEvidence(subject: Subject): Promise<Evidence> {
 }
 
 export function keysIn({ profile, messages }: Evidence): string[] {
-  const keys = [...(profile?.photoKeys ?? []), profile?.voiceIntroKey, ...messages.map((one) => one.audioKey)];
+  const keys = [
+    ...(profile?.photoKeys ?? []),
+    profile?.voiceIntroKey,
+    ...messages.map((one) => one.audioKey),
+  ];
   return keys.filter((key) => typeof key === 'string');
 }
 

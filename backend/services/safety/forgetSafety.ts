@@ -13,10 +13,18 @@ import { dropEvidence } from './evidence.ts';
 /** Two days short of the promise, which leaves time for the jobs before and after to run. */
 const EVIDENCE_MS = (SAFETY.eraseWithinDays - 2) * 86_400_000;
 
-export async function eraseReports(ctx: Context, ids: string[]): Promise<void> {
+/** Erases all that the reports say. */
+async function emptyReports(ctx: Context, ids: string[]): Promise<void> {
   await dropEvidence(ctx, ids);
   await ReportEntry.deleteMany({ reportId: { $in: ids } });
-  await Report.deleteMany({ _id: { $in: ids } });
+  await Report.updateMany({ _id: { $in: ids } }, { note: null });
+}
+
+/** Erases closed reports against a deleted member. One from a date stays, empty, to keep the two apart. */
+export async function forgetClosedReports(ctx: Context, reportedId: string): Promise<void> {
+  const closed = { reportedId, status: { $ne: 'open' } } as const;
+  await emptyReports(ctx, await Report.distinct('_id', closed));
+  await Report.deleteMany({ ...closed, dateId: null });
 }
 
 /** Starts the time for which reports may keep a deleted member's words and files. */
@@ -43,7 +51,10 @@ export async function expireEvidence(ctx: Context): Promise<void> {
  */
 export async function forgetSafety(ctx: Context, userId: string): Promise<void> {
   const involving = { $or: [{ reporterId: userId }, { reportedId: userId }] };
-  await eraseReports(ctx, await Report.distinct('_id', { ...involving, status: { $ne: 'open' } }));
+  await forgetClosedReports(ctx, userId);
+  const ownClosed = { reporterId: userId, status: { $ne: 'open' } } as const;
+  await emptyReports(ctx, await Report.distinct('_id', ownClosed));
+  await Report.deleteMany(ownClosed);
   await limitEvidence(ctx, await Report.distinct('_id', involving));
   await Report.updateMany({ reporterId: userId }, { reporterId: randomUUID() });
 

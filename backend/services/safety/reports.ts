@@ -9,7 +9,7 @@ import type { Context } from '../context.ts';
 import { endContact, storeBlock } from './blocks.ts';
 import { digestOf } from './digest.ts';
 import { dateFacts, dropEvidence, gatherEvidence, keysIn } from './evidence.ts';
-import { eraseReports, limitEvidence } from './forgetSafety.ts';
+import { forgetClosedReports, limitEvidence } from './forgetSafety.ts';
 import { suspendIfOftenReported } from './standing.ts';
 import { type Subject, subjectOfReport } from './subjects.ts';
 
@@ -56,7 +56,10 @@ async function addEntry(
   const { entryId, reportId } = ids;
   const createdAt = ctx.clock.now();
   const [evidence, date] = await Promise.all([gatherEvidence(subject), dateFacts(ctx, subject)]);
-  await Report.updateOne({ _id: reportId }, { lastToldAt: createdAt, $addToSet: { heldKeys: keysIn(evidence) } });
+  await Report.updateOne(
+    { _id: reportId },
+    { lastToldAt: createdAt, $addToSet: { heldKeys: keysIn(evidence) } },
+  );
   await Case.updateOne({ _id: subject.memberId }, { $inc: { version: 1 } }, { upsert: true });
   await ReportEntry.updateOne(
     { _id: entryId },
@@ -74,7 +77,8 @@ export async function report(ctx: Context, reporterId: string, request: ReportRe
   const { memberId, dateId } = subject;
   const { clientId, context, contextId, reason, note, block } = request;
   const namedByClient = clientId && digestOf(reporterId, memberId, clientId);
-  const isStored = async (entryId: string): Promise<boolean> => !!(await ReportEntry.exists({ _id: entryId }));
+  const isStored = async (entryId: string): Promise<boolean> =>
+    !!(await ReportEntry.exists({ _id: entryId }));
 
   if (!namedByClient || !(await isStored(namedByClient))) {
     const reportId = await openReport(ctx, reporterId, subject, request);
@@ -95,6 +99,6 @@ export async function closeReports(
 ): Promise<void> {
   const ids = await Report.distinct('_id', { reportedId: memberId, status: 'open' });
   await Report.updateMany({ _id: { $in: ids } }, { status });
-  if (await User.exists({ _id: memberId, status: 'deleted' })) await eraseReports(ctx, ids);
-  else await dropEvidence(ctx, ids);
+  await dropEvidence(ctx, ids);
+  if (await User.exists({ _id: memberId, status: 'deleted' })) await forgetClosedReports(ctx, memberId);
 }

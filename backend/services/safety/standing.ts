@@ -27,13 +27,13 @@ async function enforce(ctx: Context, userId: string, restricted: boolean): Promi
 }
 
 /**
- * Warns, suspends or bans the member, or with null restores them. A deleted member keeps only the notice, which
- * applies if they sign up again.
+ * Warns, suspends or bans the member, or with null restores them. For a deleted member it applies if they sign up
+ * again.
  */
 export async function setStanding(ctx: Context, userId: string, notice: AccountNotice | null): Promise<void> {
   const status = !notice || notice.kind === 'warned' ? 'active' : notice.kind;
   await User.updateOne({ _id: userId, status: { $ne: 'deleted' } }, { status, notice });
-  await User.updateOne({ _id: userId, status: 'deleted' }, { notice });
+  await User.updateOne({ _id: userId, status: 'deleted' }, { formerStatus: status, notice });
   await Case.updateOne({ _id: userId }, { autoSuspended: false });
   await enforce(ctx, userId, status !== 'active');
 }
