@@ -36,7 +36,7 @@ export const DATE = {
 } as const;
 
 export const QUEUE = {
-  /** Each time a member's early leaves in one Happy Hour reach this count, they wait before the next date. */
+  /** From this many early leaves in one Happy Hour on, each brings a wait before the next date. */
   earlyLeavesBeforeWait: 3,
   cooldownSec: 300,
   /** A member left unpaired for this long is told that nobody waiting fits. */

@@ -3,7 +3,7 @@ import type { Decision } from '@audio-dating/contracts/live';
 import type { BlindDateRecord, DateSeat, EndReason } from '../../models/BlindDate.ts';
 import { orderedPair } from '../../models/fields.ts';
 import {
-  after,
+  secondsAfter,
   type ContactCommand,
   dropsAt,
   earliest,
@@ -62,7 +62,7 @@ export function newDate(
     seatB: { ...seat },
     phase: 'connecting',
     startedAt: now,
-    endsAt: after(now, lengthSeconds),
+    endsAt: secondsAfter(now, lengthSeconds),
     endedAt: null,
     endReason: null,
     endedBy: null,
@@ -93,19 +93,19 @@ export function canMatch(date: BlindDateRecord, userId: string): boolean {
 
 /** When a member who is out of contact is given up on. */
 export function givenUpAt(seat: DateSeat): Date | null {
-  return earliest(seat.closingAt && after(seat.closingAt, DATE.reloadSec), dropsAt(seat));
+  return earliest(seat.closingAt && secondsAfter(seat.closingAt, DATE.reloadSec), dropsAt(seat));
 }
 
 function nextDeadline(date: BlindDateRecord): Date | null {
   const seats = [date.seatA, date.seatB];
   switch (date.phase) {
     case 'connecting':
-      return earliest(after(date.startedAt, DATE.connectSec), date.endsAt);
+      return earliest(secondsAfter(date.startedAt, DATE.connectSec), date.endsAt);
     case 'live':
       return earliest(date.endsAt, ...seats.map(givenUpAt));
     case 'withheld':
       return earliest(
-        after(date.endedAt ?? date.endsAt, DATE.reportSheetSec),
+        secondsAfter(date.endedAt ?? date.endsAt, DATE.reportSheetSec),
         ...seats.filter((seat) => seat.reportSheetOpen).map(givenUpAt),
       );
     default:
@@ -120,7 +120,7 @@ function close(date: BlindDateRecord, outcome: BlindDateRecord['outcome']): void
 
 function openReveal(date: BlindDateRecord, { now, revealSeconds }: Moment): void {
   date.phase = 'reveal';
-  date.decideBy = after(now, revealSeconds);
+  date.decideBy = secondsAfter(now, revealSeconds);
 }
 
 function stop(date: BlindDateRecord, at: Date, reason: EndReason | null, by: string | null): void {
@@ -139,7 +139,7 @@ function end(date: BlindDateRecord, at: Date, reason: EndReason, by: string | nu
 }
 
 function isEarly(date: BlindDateRecord, at: Date): boolean {
-  return at < after(date.startedAt, DATE.earlyLeaveSec);
+  return at < secondsAfter(date.startedAt, DATE.earlyLeaveSec);
 }
 
 function leave(date: BlindDateRecord, userId: string, at: Date, moment: Moment): void {

@@ -21,7 +21,7 @@ export const NEW_CALL_SEAT: CallSeat = {
   lineLostAt: null,
 };
 
-export function after(time: Date, seconds: number): Date {
+export function secondsAfter(time: Date, seconds: number): Date {
   return new Date(time.getTime() + seconds * 1000);
 }
 
@@ -47,7 +47,7 @@ export function lostAt(seat: CallSeat): Date | null {
 
 export function dropsAt(seat: CallSeat): Date | null {
   const lost = lostAt(seat);
-  return lost && after(lost, DATE.reconnectSec);
+  return lost && secondsAfter(lost, DATE.reconnectSec);
 }
 
 export function trackContact(seat: CallSeat, command: ContactCommand): void {

@@ -2,7 +2,7 @@ import { ROOM } from '@audio-dating/contracts/limits';
 import type { AudioRoomRecord } from '../../models/AudioRoom.ts';
 import type { MatchRecord } from '../../models/Match.ts';
 import {
-  after,
+  secondsAfter,
   type ContactCommand,
   dropsAt,
   earliest,
@@ -37,7 +37,7 @@ export function newRoom(
     active: true,
     startedAt: now,
     endedAt: null,
-    dueAt: after(now, ROOM.aloneSec),
+    dueAt: secondsAfter(now, ROOM.aloneSec),
     version: 0,
   };
   return { ...room, invited: partnerOf(room, opening.startedBy) };
@@ -59,7 +59,7 @@ function catchUp(room: AudioRoomRecord, now: Date): void {
   for (const seat of [room.seatA, room.seatB]) if (isDue(dropsAt(seat), now)) seat.present = false;
   const seats = [room.seatA, room.seatB].filter((seat) => seat.present);
   room.aloneSince = seats.length === 1 ? (room.aloneSince ?? now) : null;
-  const lonelyAt = room.aloneSince && after(room.aloneSince, ROOM.aloneSec);
+  const lonelyAt = room.aloneSince && secondsAfter(room.aloneSince, ROOM.aloneSec);
   if (seats.length === 0 || isDue(lonelyAt, now)) return endRoom(room, now);
   // With both in contact nothing is pending, but an active room must stay in the index of unsettled calls.
   room.dueAt = earliest(lonelyAt, ...seats.map(dropsAt)) ?? new Date('9999-01-01');

@@ -1,0 +1,32 @@
+import { Profile } from '../../models/Profile.ts';
+import { dates } from '../dates/dates.ts';
+import type { Connection, LiveContext } from '../live/liveContext.ts';
+import { joinQueue, takeBreak } from '../live/seatRules.ts';
+import { changeSeat, dateOfSeat, deviceOf, readSeat } from '../live/seats.ts';
+import { Refusal } from '../refusal.ts';
+import { newPlace } from './places.ts';
+
+async function requireListed(userId: string): Promise<void> {
+  if (await Profile.exists({ _id: userId, listed: true })) return;
+  throw new Refusal(403, 'incomplete_profile', 'Happy Hour needs a photo, a voice intro and a verified profile.');
+}
+
+export async function enterQueue(live: LiveContext, connection: Connection): Promise<void> {
+  const { userId } = connection;
+  await requireListed(userId);
+  const place = await newPlace(live, userId);
+  if (!place) throw new Refusal(409, 'happy_hour_closed', "Happy Hour isn't open right now.");
+  await changeSeat(userId, async (seat) => {
+    if (seat.activity === 'inRoom') throw new Refusal(409, 'busy', 'Leave your audio room first.');
+    const joined = joinQueue(seat, await dateOfSeat(seat), place);
+    return joined === seat ? seat : { ...joined, device: deviceOf(live, connection) };
+  });
+}
+
+export async function leaveQueue(live: LiveContext, userId: string): Promise<void> {
+  const seat = await changeSeat(userId, async (current) => takeBreak(current, await dateOfSeat(current)));
+  if (seat.activity === 'paired' && seat.callId) await dates.commit(live, seat.callId, { type: 'cancel', userId });
+  // A pairing that failed in the same instant has put the member back in the queue.
+  if (seat.activity === 'paired' && (await readSeat(userId)).activity === 'waiting') await leaveQueue(live, userId);
+  await live.cluster.callAll('release', userId);
+}

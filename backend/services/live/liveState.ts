@@ -1,0 +1,75 @@
+import type { LivePhase, LiveState, RoomInvite } from '@audio-dating/contracts/live';
+import { AudioRoom } from '../../models/AudioRoom.ts';
+import type { BlindDateRecord } from '../../models/BlindDate.ts';
+import type { LiveSeatRecord } from '../../models/LiveSeat.ts';
+import { Match } from '../../models/Match.ts';
+import { showsProfile, viewOfDate } from '../dates/dateView.ts';
+import { inviteTo, roomPartnerFor } from '../rooms/rooms.ts';
+import { profileFor } from '../profiles/views.ts';
+import { partnerOf, seatOf, toCallSide } from './callRules.ts';
+import { hostOf } from './lines.ts';
+import type { Connection, LiveContext } from './liveContext.ts';
+import { isEngaged, isHeldBy } from './seatRules.ts';
+import { dateOfSeat, readSeat } from './seats.ts';
+
+/** The state without its time, so that two can be compared. */
+export type LiveSnapshot = LivePhase & Omit<LiveState, keyof LivePhase | 'serverNow'>;
+
+async function datePhase(live: LiveContext, date: BlindDateRecord, userId: string): Promise<LivePhase> {
+  const { userA, userB } = date;
+  const profile = showsProfile(date) ? await profileFor(live, userId, partnerOf(date, userId)) : null;
+  const match = date.outcome === 'match' ? await Match.exists({ userA, userB, unmatchedAt: null }) : null;
+  return viewOfDate(date, userId, { profile, matchId: match?._id ?? null });
+}
+
+async function roomPhase(live: LiveContext, { _id: userId, callId }: LiveSeatRecord): Promise<LivePhase> {
+  const room = await AudioRoom.findById(callId).lean();
+  const partner = room && seatOf(room, userId).present && (await roomPartnerFor(live, room, userId));
+  if (!partner) return { phase: 'idle', notice: 'roomEnded' };
+  const other = seatOf(room, partner.userId);
+  return {
+    phase: 'inRoom',
+    matchId: room.matchId,
+    roomId: room._id,
+    startedAt: room.startedAt.toISOString(),
+    with: partner,
+    you: toCallSide(seatOf(room, userId)),
+    partner: other.present ? toCallSide(other) : null,
+  };
+}
+
+function queuePhase({ activity, place, notice, nobodyFits }: LiveSeatRecord): LivePhase {
+  if (activity !== 'waiting' || !place) return { phase: 'idle', notice };
+  const cooldownUntil = place.cooldownUntil?.toISOString() ?? null;
+  return { phase: 'queued', joinedAt: place.joinedAt.toISOString(), notice, nobodyFits, cooldownUntil };
+}
+
+async function pendingInvite(live: LiveContext, userId: string): Promise<RoomInvite | null> {
+  const room = await AudioRoom.findOne({ members: userId, active: true, invited: userId }).lean();
+  return room && inviteTo(live, room);
+}
+
+async function lineIdOf(live: LiveContext, userId: string, host = live.cluster.id): Promise<string | null> {
+  return live.cluster.call(host, 'lineIdOf', userId).catch(() => null);
+}
+
+/** Reads a member's whole live state, and answers how it looks from each of their sockets. */
+export async function readLiveState(
+  live: LiveContext,
+  userId: string,
+): Promise<(connection: Connection) => LiveSnapshot> {
+  const seat = await readSeat(userId);
+  const date = await dateOfSeat(seat);
+  const [phase, invite, lineId] = await Promise.all([
+    date ? datePhase(live, date, userId) : seat.activity === 'inRoom' ? roomPhase(live, seat) : queuePhase(seat),
+    isEngaged(date, userId) ? null : pendingInvite(live, userId),
+    lineIdOf(live, userId, date?.host ?? (await hostOf(seat))),
+  ]);
+  const needsLine = ['queued', 'onDate', 'inRoom'].includes(phase.phase);
+  return (connection) => ({
+    ...phase,
+    seat: !needsLine || isHeldBy(seat, connection) ? 'here' : 'elsewhere',
+    lineId,
+    invite,
+  });
+}

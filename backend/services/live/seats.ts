@@ -1,0 +1,38 @@
+import { isDeepStrictEqual } from 'node:util';
+import { BlindDate, type BlindDateRecord } from '../../models/BlindDate.ts';
+import { isDuplicateKey } from '../../models/fields.ts';
+import { LiveSeat, type LiveSeatRecord, type SeatDevice } from '../../models/LiveSeat.ts';
+import type { Connection, LiveContext } from './liveContext.ts';
+import { newSeat } from './seatRules.ts';
+
+export async function readSeat(userId: string): Promise<LiveSeatRecord> {
+  return (await LiveSeat.findById(userId).lean()) ?? newSeat(userId);
+}
+
+export async function dateOfSeat(seat: LiveSeatRecord): Promise<BlindDateRecord | null> {
+  return seat.activity === 'paired' ? BlindDate.findById(seat.callId).lean() : null;
+}
+
+/** Applies `change` by a conditional update, trying again on the newer seat if another write came first. */
+export async function changeSeat(
+  userId: string,
+  change: (seat: LiveSeatRecord) => LiveSeatRecord | Promise<LiveSeatRecord>,
+): Promise<LiveSeatRecord> {
+  for (;;) {
+    const before = await readSeat(userId);
+    const changed = await change(before);
+    if (isDeepStrictEqual(before, changed)) return before;
+    const seat = { ...changed, version: before.version + 1 };
+    try {
+      await LiveSeat.replaceOne({ _id: userId, version: before.version }, seat, { upsert: true });
+      return seat;
+    } catch (error) {
+      if (!isDuplicateKey(error)) throw error;
+    }
+  }
+}
+
+export function deviceOf(live: LiveContext, connection: Connection): SeatDevice {
+  const { sessionId, deviceId, socketId, foreground } = connection;
+  return { sessionId, deviceId, socketId, foreground, server: live.cluster.id };
+}

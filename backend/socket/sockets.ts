@@ -1,0 +1,116 @@
+import type { Server as HttpServer } from 'node:http';
+import { deviceIdSchema } from '@audio-dating/contracts/liveSchemas';
+import { createAdapter } from '@socket.io/mongo-adapter';
+import mongoose from 'mongoose';
+import { Server, type Socket } from 'socket.io';
+import { authenticate } from '../services/accounts/sessions.ts';
+import type { Notifier } from '../services/context.ts';
+import type { Connection, LiveContext } from '../services/live/liveContext.ts';
+import { holdSeat, socketLost } from '../services/live/presence.ts';
+import { insist } from '../services/live/turns.ts';
+import { parse, Refusal } from '../services/refusal.ts';
+import { Dispatcher, UNAVAILABLE } from './dispatcher.ts';
+import { StatePublisher } from './statePublisher.ts';
+
+/** Pings come often, so that the last one answered dates a silent loss to within a second. */
+const PING = { pingInterval: 2000, pingTimeout: 6000 };
+const MAX_EVENT_BYTES = 32_000;
+const BROADCAST_TTL_SEC = 60;
+
+const sessionRoom = (sessionId: string): string => `session ${sessionId}`;
+
+async function admit(live: LiveContext, socket: Socket): Promise<Connection> {
+  const { token, deviceId = '' } = socket.handshake.auth as Record<string, unknown>;
+  const { userId, sessionId, status } = await authenticate(live, token);
+  if (status !== 'active') throw new Refusal(403, status, `Your account is ${status}.`);
+  return { userId, sessionId, deviceId: parse(deviceIdSchema, deviceId), socketId: socket.id, foreground: true };
+}
+
+/** The socket.io server: who may connect, and how events and state travel. */
+export class Sockets {
+  private readonly io = new Server({
+    ...PING,
+    transports: ['websocket'],
+    maxHttpBufferSize: MAX_EVENT_BYTES,
+    serveClient: false,
+  });
+  private readonly publisher = new StatePublisher();
+  private live?: LiveContext;
+
+  /** The adapter stores each broadcast, which a server on its own has no need to do. */
+  private get reach(): Pick<Server, 'to'> {
+    return this.live?.cluster.alone ? this.io.local : this.io;
+  }
+
+  readonly notifier: Notifier = {
+    send: (userId, event, payload) => void this.reach.to(userId).emit(event as string, payload),
+    disconnect: (userId, sessionId) =>
+      this.reach.to(sessionId ? sessionRoom(sessionId) : userId).disconnectSockets(true),
+  };
+
+  get count(): number {
+    return this.io.sockets.sockets.size;
+  }
+
+  async refresh(userIds: string[]): Promise<void> {
+    const { live } = this;
+    if (live) await Promise.all(userIds.map((userId) => this.publisher.publish(live, userId)));
+  }
+
+  async attach(http: HttpServer, live: LiveContext): Promise<void> {
+    this.live = live;
+    const broadcasts = mongoose.connection.db!.collection('broadcasts');
+    await broadcasts.createIndex({ createdAt: 1 }, { expireAfterSeconds: BROADCAST_TTL_SEC });
+    this.io.adapter(createAdapter(broadcasts, { addCreatedAtField: true }));
+
+    this.io.use((socket, next) => {
+      admit(live, socket).then(
+        (connection) => {
+          socket.data = connection;
+          next();
+        },
+        (error: unknown) => {
+          const refusal = error instanceof Refusal ? error : UNAVAILABLE;
+          next(Object.assign(new Error(refusal.message), { data: { ...refusal.toJSON(), status: refusal.status } }));
+        },
+      );
+    });
+    const dispatcher = new Dispatcher(live, this.publisher);
+    this.io.on('connection', (socket) => this.serve(live, dispatcher, socket));
+    this.io.attach(http);
+  }
+
+  /** Closes the HTTP server too. Clients see a lost connection, and so try again. */
+  async close(): Promise<void> {
+    await this.io.close();
+  }
+
+  private serve(live: LiveContext, dispatcher: Dispatcher, socket: Socket): void {
+    const connection = socket.data as Connection;
+    const { userId } = connection;
+    const inTurn = (task: () => Promise<void>): void => {
+      dispatcher.inTurn(socket, userId, task).catch((err: unknown) => {
+        if (!live.stopped.aborted) live.log.error({ err }, 'A change of connection could not be recorded');
+      });
+    };
+    void socket.join([userId, sessionRoom(connection.sessionId)]);
+    this.publisher.add(socket, connection);
+    inTurn(() => insist(live.stopped, () => holdSeat(live, connection, 'keep')));
+
+    socket.onAny((event: unknown, ...args: unknown[]) => {
+      const ack = typeof args.at(-1) === 'function' ? (args.pop() as (answer: unknown) => void) : undefined;
+      void dispatcher.answer(socket, connection, event, args[0]).then(ack);
+    });
+
+    let lastHeard = performance.now();
+    socket.conn.on('packet', () => (lastHeard = performance.now()));
+    socket.on('disconnect', () => {
+      if (live.stopped.aborted) return;
+      // A silent loss fell somewhere between the last packet and the ping that went unanswered.
+      const silentMs = performance.now() - lastHeard;
+      const agoMs = silentMs > PING.pingTimeout ? silentMs - PING.pingInterval / 2 : 0;
+      const at = new Date(live.clock.now().getTime() - agoMs);
+      inTurn(() => socketLost(live, connection, at));
+    });
+  }
+}
