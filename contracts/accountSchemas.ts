@@ -74,3 +74,5 @@ export const passkeyAnswerSchema = Joi.object<{ credential: object }>({
     .unknown()
     .required(),
 });
+
+export const noFieldsSchema = Joi.object({});

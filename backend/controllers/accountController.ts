@@ -1,5 +1,5 @@
 import type { Me } from '@audio-dating/contracts/account';
-import { birthDateSchema } from '@audio-dating/contracts/accountSchemas';
+import { birthDateSchema, noFieldsSchema } from '@audio-dating/contracts/accountSchemas';
 import { acceptTerms, setBirthDate } from '../services/accounts/accounts.ts';
 import { meFor } from '../services/accounts/me.ts';
 import { parse } from '../services/refusal.ts';
@@ -14,7 +14,8 @@ export async function putBirthDate({ ctx, req, userId }: MemberCall): Promise<Me
   return meFor(ctx, userId);
 }
 
-export async function putTerms({ ctx, userId }: MemberCall): Promise<Me> {
+export async function putTerms({ ctx, req, userId }: MemberCall): Promise<Me> {
+  parse(noFieldsSchema, req.body);
   await acceptTerms(ctx, userId);
   return meFor(ctx, userId);
 }

@@ -25,7 +25,7 @@ export function postSelfies({ ctx, req, userId }: MemberCall): Promise<SelfieRes
 }
 
 export async function postReviewRequest({ ctx, req, userId }: MemberCall): Promise<SelfieResult> {
-  await requestReview(ctx, userId, parse(reviewRequestSchema, req.body ?? {}).selfieKey);
+  await requestReview(ctx, userId, parse(reviewRequestSchema, req.body).selfieKey);
   return { outcome: 'pending' };
 }
 

@@ -1,4 +1,6 @@
-import { Readable } from 'node:stream';
+import { once } from 'node:events';
+import type { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { ZipArchive } from 'archiver';
 import { BlindDate } from '../../models/BlindDate.ts';
 import { Profile } from '../../models/Profile.ts';
@@ -47,26 +49,25 @@ async function gatherRecords(userId: string): Promise<Record<string, unknown>> {
   };
 }
 
-/** Opens the file only when the zip reaches it, so that one is open at a time. */
-async function* contentOf(file: OwnFile): AsyncGenerator<Buffer> {
-  yield* (await file.open()) ?? [];
+/** One entry at a time, so that a slow download holds one file in memory and not all of them. */
+async function fill(zip: ZipArchive, records: Record<string, unknown>, files: OwnFile[]): Promise<void> {
+  const add = (name: string, content: Buffer | string): Promise<unknown> =>
+    once(zip.append(content, { name, store: Buffer.isBuffer(content) }), 'entry');
+
+  await add('README.txt', README);
+  for (const [name, record] of Object.entries(records))
+    await add(`${name}.json`, JSON.stringify(record, null, 2));
+  for (const file of files) {
+    const content = await file.open();
+    if (content) await add(`media/${file.kind}/${file.key}.${file.extension}`, await buffer(content));
+  }
+  await zip.finalize();
 }
 
 /** "Download my data": a zip of readable JSON and the member's own media, made as it is read. */
 export async function exportData(ctx: Context, userId: string): Promise<Readable> {
   const [records, files] = await Promise.all([gatherRecords(userId), ownFiles(ctx, userId)]);
   const zip = new ZipArchive();
-  const fail = (error: Error): void => void zip.destroy(error);
-
-  zip.append(README, { name: 'README.txt' });
-  for (const [name, record] of Object.entries(records)) {
-    zip.append(JSON.stringify(record, null, 2), { name: `${name}.json` });
-  }
-  for (const file of files) {
-    const content = Readable.from(contentOf(file), { objectMode: false }).on('error', fail);
-    zip.once('close', () => content.destroy());
-    zip.append(content, { name: `media/${file.kind}/${file.key}.${file.extension}`, store: true });
-  }
-  zip.finalize().catch(fail);
+  fill(zip, records, files).catch((error: Error) => zip.destroy(error));
   return zip;
 }

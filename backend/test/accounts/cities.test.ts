@@ -1,0 +1,59 @@
+import { expect, it } from 'vitest';
+import { findCity, nearestCity, searchCities } from '../../services/cities/cities.ts';
+
+it.each([
+  ['  SAO paulo ', 'São Paulo, Brazil'],
+  ['München', 'Munich, Germany'],
+  ['muenchen', 'Munich, Germany'],
+  ['lodz', 'Łódź, Poland'],
+  ['İSTANBUL', 'Istanbul, Türkiye'],
+  ['NYC', 'New York City, NY, United States'],
+  ['Bangalore', 'Bengaluru, India'],
+  ['東京', 'Tokyo, Japan'],
+  ['москва', 'Moscow, Russia'],
+  ['दिल्ली', 'Delhi, India'],
+  ['st louis', 'St. Louis, MO, United States'],
+  ['lond', 'London, United Kingdom'],
+  ['York', 'York, United Kingdom'],
+  ['Paris', 'Paris, France'],
+  ['Paris, TX', 'Paris, TX, United States'],
+  ['london canada', 'London, Canada'],
+  ['London, UK', 'London, United Kingdom'],
+])('finds %j', async (query, expected) => {
+  const [best] = await searchCities(query);
+  expect(`${best.name}, ${best.area}`).toBe(expected);
+});
+
+it.each(['', '  ', '|', '.*', '|=\t\n', 'qqqqzzzz'])('finds nothing for %j', async (query) => {
+  expect(await searchCities(query)).toEqual([]);
+});
+
+it('tells namesakes in one country apart', async () => {
+  const areas = (await searchCities('Newport united kingdom'))
+    .filter(({ name }) => name === 'Newport')
+    .map(({ area }) => area);
+  expect(areas.filter((area) => area.endsWith('United Kingdom')).length).toBeGreaterThan(1);
+  expect(new Set(areas).size).toBe(areas.length);
+});
+
+it.each([
+  [35.68, 139.76, 'Tokyo'],
+  [40.73, -73.99, 'New York City'],
+  [37.8, -122.27, 'Oakland'],
+  [52.4, 13.06, 'Potsdam'],
+  [-33.87, 151.21, 'Sydney'],
+  [51.48, 0.01, 'London'],
+  [-16.6, -179.9, 'Labasa'],
+])('puts %d, %d in %s', async (lat, lng, name) => {
+  expect((await nearestCity({ lat, lng }))?.name).toBe(name);
+});
+
+it("gives a city's centre to two decimals, with its time zone", () => {
+  expect(findCity('2643743')).toMatchObject({
+    name: 'London',
+    lat: 51.51,
+    lng: -0.13,
+    timeZone: 'Europe/London',
+  });
+  for (const id of ['', '264374', '2643743\tLondon']) expect(findCity(id)).toBeUndefined();
+});

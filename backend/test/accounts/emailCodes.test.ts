@@ -1,0 +1,153 @@
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { HeadlessAccount } from '../../headless/HeadlessAccount.ts';
+import { EmailCode } from '../../models/EmailCode.ts';
+import { User } from '../../models/User.ts';
+import { PRODUCTION } from '../support/testEnv.ts';
+import { startTestServer, type TestServer } from '../support/testServer.ts';
+import { startMailbox } from './mailbox.ts';
+
+describe('email codes in production, over SMTP', () => {
+  let mailbox: Awaited<ReturnType<typeof startMailbox>>;
+  let server: TestServer;
+  let visitor: HeadlessAccount;
+
+  beforeAll(async () => {
+    mailbox = await startMailbox();
+    server = await startTestServer({ ...PRODUCTION, SMTP_URL: mailbox.url });
+    visitor = new HeadlessAccount(server.url);
+  });
+  afterAll(async () => {
+    await server.stop();
+    await mailbox.stop();
+  });
+
+  const request = (email: unknown) => visitor.call('POST', '/auth/otp/request', { email });
+  const verify = (email: string, code: unknown) =>
+    visitor.call<{ token: string }>('POST', '/auth/otp/verify', { email, code });
+  const refusal = async (email: string, code: unknown) => (await verify(email, code)).body.error?.code;
+  const wrong = (code: string) => String((Number(code) + 1) % 1e6).padStart(6, '0');
+
+  async function codeFor(email: string) {
+    await request(email);
+    return mailbox.codeFor(email);
+  }
+
+  it('signs in with the mailed code, once', async () => {
+    const code = await codeFor('ada@example.test');
+    const answers = await Promise.all([1, 2, 3].map(() => verify('ada@example.test', code)));
+
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 400, 400]);
+    const { token } = answers.find(({ status }) => status === 200)!.body;
+    expect(await new HeadlessAccount(server.url, token).me()).toMatchObject({
+      email: 'ada@example.test',
+      staff: false,
+    });
+    expect(await refusal('ada@example.test', code)).toBe('code_used');
+  });
+
+  it('ignores case and spaces in the address, and spaces in a pasted code', async () => {
+    await verify('bea@example.test', await codeFor('bea@example.test'));
+    await request('  Bea@Example.TEST ');
+    const code = mailbox.codeFor('bea@example.test');
+
+    expect((await verify('BEA@example.test ', ` ${code.slice(0, 3)}\u00a0${code.slice(3)}\n`)).status).toBe(
+      200,
+    );
+    expect(await User.countDocuments({ authId: /bea@/i })).toBe(1);
+  });
+
+  it('answers alike for an address with an account and one without', async () => {
+    await verify('known@example.test', await codeFor('known@example.test'));
+    const seenBy = async (email: string) => {
+      const { status, body } = await request(email);
+      const mail = mailbox.mails.at(-1)!.raw.split('\r\n\r\n').slice(1).join().replace(/\d{6}/, '');
+      return { status, body, mail, refused: (await verify(email, wrong(mailbox.codeFor(email)))).body };
+    };
+
+    expect(await seenBy('known@example.test')).toEqual(await seenBy('unknown@example.test'));
+    expect(await User.exists({ authId: 'unknown@example.test' })).toBeNull();
+  });
+
+  it('keeps a code for ten minutes', async () => {
+    const [early, late] = [await codeFor('early@example.test'), await codeFor('late@example.test')];
+    server.clock.advance(570_000);
+    expect((await verify('early@example.test', early)).status).toBe(200);
+    server.clock.advance(30_000);
+    expect((await verify('late@example.test', late)).body.error).toMatchObject({
+      code: 'code_expired',
+      field: 'code',
+    });
+  });
+
+  it('allows five tries, even when they are sent together', async () => {
+    const code = await codeFor('guess@example.test');
+    const refusals = await Promise.all(
+      Array.from({ length: 12 }, () => refusal('guess@example.test', wrong(code))),
+    );
+    expect(refusals.filter((cause) => cause === 'code_wrong')).toHaveLength(5);
+    expect(await refusal('guess@example.test', code)).toBe('code_locked');
+
+    const next = await codeFor('guess@example.test');
+    for (let tries = 0; tries < 4; tries++) await verify('guess@example.test', wrong(next));
+    expect((await verify('guess@example.test', next)).status).toBe(200);
+  });
+
+  it("refuses the fixed code and another address's code", async () => {
+    await request('cleo@example.test');
+    expect(await refusal('cleo@example.test', '000000')).toBe('code_wrong');
+    expect(await refusal('cleo@example.test', await codeFor('dana@example.test'))).toBe('code_wrong');
+    expect(await visitor.ok('GET', '/auth/options')).toMatchObject({ fixedCode: false, demo: false });
+  });
+
+  it('stores and logs neither the code nor the address', async () => {
+    const code = await codeFor('quiet@example.test');
+    const kept = JSON.stringify(await EmailCode.find().lean()) + server.logLines.join();
+    expect(kept).not.toMatch(new RegExp(`quiet@|\\b${code}\\b`));
+  });
+
+  it('sends one address at most ten codes an hour', async () => {
+    const answers = await Promise.all(Array.from({ length: 11 }, () => request('flood@example.test')));
+    expect(answers.filter(({ status }) => status === 429)).toHaveLength(1);
+    expect(mailbox.mails.filter(({ to }) => to.includes('flood@example.test'))).toHaveLength(10);
+  });
+
+  it('says so when the mail server refuses, without logging the address', async () => {
+    expect((await request('nobody@example.test')).body.error?.code).toBe('mail_failed');
+    expect(server.logLines.join()).not.toContain('nobody@');
+  });
+
+  it.each([
+    '',
+    'ada',
+    'a@example.test, b@example.test',
+    'a@example.test\r\nBcc: b@example.test',
+    { $ne: '' },
+  ])('refuses the address %j and sends nothing', async (email) => {
+    const sent = mailbox.mails.length;
+    expect((await request(email)).body.error).toMatchObject({ code: 'invalid', field: 'email' });
+    expect(mailbox.mails).toHaveLength(sent);
+  });
+});
+
+describe("local mode's fixed code", () => {
+  let server: TestServer;
+  beforeAll(async () => void (server = await startTestServer()));
+  afterAll(() => server.stop());
+
+  it('works once for each request', async () => {
+    const visitor = new HeadlessAccount(server.url);
+    const verify = () =>
+      visitor.call('POST', '/auth/otp/verify', { email: 'eve@example.test', code: '000000' });
+    expect((await verify()).status).toBe(400);
+    await visitor.ok('POST', '/auth/otp/request', { email: 'eve@example.test' });
+    expect([(await verify()).status, (await verify()).status]).toEqual([200, 400]);
+  });
+
+  it('lets many sign in as the moderator at once, to one account', async () => {
+    const all = await Promise.all(
+      Array.from({ length: 15 }, () => new HeadlessAccount(server.url).signIn('moderator@example.test')),
+    );
+    expect(new Set(all.map(({ id }) => id)).size).toBe(1);
+    expect((await all[0].me()).staff).toBe(true);
+  });
+});
