@@ -1,0 +1,65 @@
+import type { MatchSummary } from '@audio-dating/contracts/chat';
+import { type ReactNode, useState } from 'react';
+import { useUnmatch } from '../../hooks/chat/useMatch';
+import { BlockDialog } from '../safety/BlockDialog';
+import { ReportSheet } from '../safety/ReportSheet';
+import { Dialog, ListRow, Sheet } from '../ui';
+
+interface ChatMenuProps {
+  match: MatchSummary;
+  visible: boolean;
+  onClose(): void;
+  /** The member has ended the match, by unmatching or blocking. */
+  onEnded(): void;
+}
+
+export function ChatMenu({ match, visible, onClose, onEnded }: ChatMenuProps): ReactNode {
+  const [chosen, setChosen] = useState<'unmatch' | 'report' | 'block' | null>(null);
+  const unmatch = useUnmatch(match.id);
+  const { userId, firstName } = match.partner;
+
+  const choose = (choice: typeof chosen) => () => {
+    onClose();
+    unmatch.reset();
+    setChosen(choice);
+  };
+  const cancel = (): void => setChosen(null);
+
+  return (
+    <>
+      {/* iOS cannot present one modal while another is closing, so the menu is drawn in place. */}
+      <Sheet visible={visible} title={firstName} onClose={onClose} bottomInset={0}>
+        <ListRow icon="heart-dislike-outline" label="Unmatch" onPress={choose('unmatch')} />
+        {userId && <ListRow danger icon="flag-outline" label="Report" onPress={choose('report')} />}
+        {userId && <ListRow danger icon="ban-outline" label="Block" onPress={choose('block')} />}
+      </Sheet>
+      <Dialog
+        visible={chosen === 'unmatch'}
+        title={`Unmatch ${firstName}?`}
+        message="This chat is removed for both of you, and you won't be matched again."
+        error={unmatch.error?.message}
+        confirm={{
+          label: 'Unmatch',
+          variant: 'danger',
+          busy: unmatch.isPending,
+          onPress: () => unmatch.mutateAsync().then(onEnded, () => undefined),
+        }}
+        onClose={cancel}
+      />
+      <ReportSheet
+        visible={chosen === 'report'}
+        target={{ context: 'chat', contextId: match.id }}
+        onClose={cancel}
+        onSubmitted={cancel}
+      />
+      {userId && (
+        <BlockDialog
+          visible={chosen === 'block'}
+          target={{ blockedId: userId }}
+          onClose={cancel}
+          onBlocked={onEnded}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { VOICE_FIRST_HINT } from '@audio-dating/contracts/chat';
+import { TEXT } from '@audio-dating/contracts/limits';
+import { cleanText, countCharacters } from '@audio-dating/contracts/text';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDraft } from '../../hooks/chat/useDraft';
+import { queueText } from '../../services/chat/outbox';
+import { size, space } from '../../theme';
+import { Banner, IconButton, showToast, TextField } from '../ui';
+
+const COUNT_FROM = TEXT.message - 100;
+const LINE_POINTS = 22;
+const CHARACTERS_PER_LINE = 28;
+const MAX_LINES = 4;
+
+interface ComposerProps {
+  matchId: string;
+  /** The thread holds no voice message yet. */
+  locked: boolean;
+  onRecord(): void;
+}
+
+export function Composer({ matchId, locked, onRecord }: ComposerProps): ReactNode {
+  const [draft, setDraft] = useDraft(matchId);
+  const text = cleanText(draft);
+  const length = countCharacters(text);
+  const over = length - TEXT.message;
+  const lines = draft
+    .split('\n')
+    .reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / CHARACTERS_PER_LINE)), 0);
+
+  function send(): void {
+    setDraft('');
+    queueText(matchId, text).catch(() =>
+      showToast("This device couldn't store your message. Keep the app open until it's sent."),
+    );
+  }
+
+  return (
+    <>
+      {locked && <Banner tone="neutral" icon="lock-closed" message={VOICE_FIRST_HINT} />}
+      <View style={styles.row}>
+        <TextField
+          label="Message"
+          hideLabel
+          multiline
+          readOnly={locked}
+          icon={locked ? 'lock-closed-outline' : undefined}
+          placeholder={locked ? 'Voice first' : 'Message'}
+          value={draft}
+          onChangeText={setDraft}
+          limit={length >= COUNT_FROM ? TEXT.message : undefined}
+          error={over > 0 ? `That's ${over} over the limit.` : null}
+          containerStyle={styles.field}
+          style={[
+            styles.input,
+            { height: size.control - 2 + (Math.min(lines, MAX_LINES) - 1) * LINE_POINTS },
+          ]}
+        />
+        <IconButton
+          icon="mic"
+          label="Record a voice message"
+          variant={text ? 'tint' : 'primary'}
+          size={size.control}
+          onPress={onRecord}
+        />
+        {text !== '' && (
+          <IconButton
+            icon="arrow-up"
+            label="Send"
+            variant="primary"
+            size={size.control}
+            disabled={over > 0}
+            onPress={send}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  field: { flex: 1 },
+  input: { minHeight: 0 },
+});

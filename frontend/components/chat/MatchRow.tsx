@@ -1,0 +1,65 @@
+import type { MatchSummary } from '@audio-dating/contracts/chat';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { activityTime } from '../../services/chat/activityTime';
+import { clockText } from '../../services/clockText';
+import { colors, radius, space } from '../../theme';
+import { Avatar } from '../media/Avatar';
+import { Chip, Icon, Tappable, Text } from '../ui';
+
+function previewOf({ lastMessage, partner }: MatchSummary): string {
+  if (!lastMessage)
+    return partner.status === 'active' ? 'New match. Say hello with your voice.' : 'No messages';
+  const content =
+    lastMessage.text?.replace(/\s+/g, ' ') ?? `Voice message, ${clockText(lastMessage.durationSec ?? 0)}`;
+  return lastMessage.senderId === partner.userId ? content : `You: ${content}`;
+}
+
+export function MatchRow({ match, onPress }: { match: MatchSummary; onPress(): void }): ReactNode {
+  const { partner, unread, lastMessage } = match;
+  const preview = previewOf(match);
+  const when = activityTime(match.lastActivityAt);
+  const ink = unread ? 'text' : lastMessage ? 'secondary' : 'primary';
+  const label = [partner.firstName, partner.demo && 'Demo', unread && 'unread', preview, when];
+  return (
+    <Tappable label={label.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
+      <Avatar mediaKey={partner.photoKey} name={partner.firstName} size={48} />
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <Text variant="button" numberOfLines={1} style={styles.name}>
+            {partner.firstName}
+          </Text>
+          {partner.demo && <Chip label="Demo" tone="tint" />}
+          <Text variant="caption" color="secondary" style={styles.when}>
+            {when}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          {lastMessage?.type === 'voice' && <Icon name="mic" size={15} color={ink} />}
+          <Text variant={unread ? 'label' : 'caption'} color={ink} numberOfLines={1} style={styles.preview}>
+            {preview}
+          </Text>
+          {unread && <View style={styles.unread} />}
+        </View>
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  words: { flex: 1, gap: space.xxs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  name: { flexShrink: 1, marginRight: space.xs },
+  when: { marginLeft: 'auto' },
+  preview: { flex: 1 },
+  unread: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: colors.primary },
+});

@@ -1,0 +1,38 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import {
+  forgetMatch,
+  keepMatches,
+  matchesQuery,
+  receiveMessage,
+  reloadChats,
+  reloadMatch,
+  restoreMatches,
+} from '../../services/chat/chatCache';
+import { startOutbox } from '../../services/chat/outbox';
+import { reloadDiscover } from '../../services/discover/discoverCache';
+import { onSocketChange } from '../../services/socket';
+import { useServerEvent } from '../useServerEvent';
+
+/** Keeps matches, threads and Discover in step with the server, and sends the outbox. */
+export function useChatUpdates(): void {
+  useServerEvent('message:new', receiveMessage);
+  useServerEvent('match:changed', ({ matchId }) => reloadMatch(matchId));
+  useServerEvent('match:ended', ({ matchId }) => forgetMatch(matchId));
+  useServerEvent('match:created', ({ matchId }) => {
+    reloadMatch(matchId);
+    reloadDiscover();
+  });
+  // A date can end in a report or block, which hides the two from each other.
+  useServerEvent('date:ended', reloadDiscover);
+
+  // Events sent while the socket was down are not replayed.
+  useEffect(() => onSocketChange((connected) => connected && reloadChats()), []);
+  useEffect(() => startOutbox(), []);
+  useEffect(() => void restoreMatches(), []);
+
+  const firstPage = useInfiniteQuery(matchesQuery).data?.pages[0];
+  useEffect(() => {
+    if (firstPage) void keepMatches(firstPage);
+  }, [firstPage]);
+}

@@ -1,0 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
+import { type LocalFile, localFiles } from '../../services/localFiles';
+import { useAppSelector } from '../../store';
+import { selectOutbox, type UnsentMessage } from '../../store/outbox';
+
+export function useUnsent(): UnsentMessage[] {
+  return useAppSelector(selectOutbox);
+}
+
+/** A recording in the outbox, ready to play. */
+export function useUnsentRecording(fileId: string): LocalFile | null | undefined {
+  return useQuery({
+    queryKey: ['unsentRecording', fileId],
+    queryFn: () => localFiles.open(fileId),
+    staleTime: Infinity,
+  }).data;
+}

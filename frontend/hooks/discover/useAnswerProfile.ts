@@ -1,0 +1,14 @@
+import type { LikeAnswer, LikeKind } from '@audio-dating/contracts/discover';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { removeDiscoverCard } from '../../services/discover/discoverCache';
+import { type ApiFailure, http } from '../../services/http';
+
+/** Likes or passes on a member, which takes their card from Discover. */
+export function useAnswerProfile(toUser: string): UseMutationResult<LikeAnswer, ApiFailure, LikeKind> {
+  return useMutation({
+    mutationFn: async (kind: LikeKind) => (await http.post<LikeAnswer>('/likes', { toUser, kind })).data,
+    onSettled: (_answer, error) => {
+      if (!error || error.status === 404) removeDiscoverCard(toUser);
+    },
+  });
+}

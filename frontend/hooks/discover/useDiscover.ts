@@ -1,0 +1,20 @@
+import type { PublicProfile } from '@audio-dating/contracts/profile';
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { DISCOVER_KEY } from '../../services/discover/discoverCache';
+import { itemsOf, pagedList } from '../../services/paging';
+import { useMe } from '../useMe';
+
+const FRESH_MS = 5 * 60 * 1000;
+
+/** Discover's profiles. The list starts again when anything that it is filtered or ranked by changes. */
+export function useDiscover(): UseInfiniteQueryResult<PublicProfile[]> {
+  const { verified, profile } = useMe();
+  const { gender, seeking, ageMin, ageMax, hobbies } = profile ?? {};
+  return useInfiniteQuery({
+    queryKey: [DISCOVER_KEY, { verified, gender, seeking, ageMin, ageMax, hobbies }],
+    ...pagedList<PublicProfile>('/discover'),
+    select: itemsOf,
+    staleTime: FRESH_MS,
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,131 @@
+import type { LikeKind } from '@audio-dating/contracts/discover';
+import type { PublicProfile } from '@audio-dating/contracts/profile';
+import { type RouteProp, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ProfileDetails } from '../../components/profile/ProfileDetails';
+import { BlockDialog } from '../../components/safety/BlockDialog';
+import { ReportSheet } from '../../components/safety/ReportSheet';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  FieldError,
+  ListRow,
+  LoadingState,
+  Screen,
+  showToast,
+} from '../../components/ui';
+import { useAnswerProfile } from '../../hooks/discover/useAnswerProfile';
+import { useViewedProfile } from '../../hooks/discover/useViewedProfile';
+import type { SocialParamList } from '../../navigation/SocialParamList';
+import { removeDiscoverCard } from '../../services/discover/discoverCache';
+import { space } from '../../theme';
+
+function LikeOrPass({ profile }: { profile: PublicProfile }): ReactNode {
+  const navigation = useNavigation();
+  const answer = useAnswerProfile(profile.userId);
+
+  const button = (kind: LikeKind) => ({
+    busy: answer.isPending && answer.variables === kind,
+    disabled: answer.isPending && answer.variables !== kind,
+    style: styles.answer,
+    onPress: () =>
+      answer.mutate(kind, {
+        onSuccess({ matchId }) {
+          // A match has its own toast.
+          if (kind === 'like' && !matchId) showToast(`You liked ${profile.firstName}.`);
+          navigation.goBack();
+        },
+      }),
+  });
+  return (
+    <>
+      <FieldError message={answer.error?.message} />
+      <View style={styles.answers}>
+        <Button label="Pass" icon="close" variant="neutral" {...button('pass')} />
+        <Button label="Like" icon="heart" variant="gradient" {...button('like')} />
+      </View>
+    </>
+  );
+}
+
+export function ProfileViewScreen({
+  route,
+}: {
+  route: RouteProp<SocialParamList, 'ProfileView'>;
+}): ReactNode {
+  const { userId, matched = false } = route.params;
+  const navigation = useNavigation();
+  const { data: profile, error, refetch } = useViewedProfile(userId);
+  const [open, setOpen] = useState<'report' | 'block' | null>(null);
+  const close = (): void => setOpen(null);
+
+  function leave(): void {
+    close();
+    removeDiscoverCard(userId);
+    navigation.navigate('Tabs', { screen: matched ? 'Matches' : 'Discover' }, { pop: true });
+  }
+
+  if (error?.status === 404) {
+    return (
+      <Screen title="Profile">
+        <EmptyState
+          icon="person-outline"
+          title="This profile isn't available"
+          message="It can't be viewed any more."
+          action={{ label: 'Go back', onPress: leave }}
+        />
+      </Screen>
+    );
+  }
+  if (!profile) {
+    return (
+      <Screen title="Profile">
+        {error ? (
+          <ErrorState error={error} onRetry={() => void refetch()} />
+        ) : (
+          <LoadingState label="Loading the profile" />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title="Profile" footer={!matched && <LikeOrPass profile={profile} />}>
+      <ProfileDetails profile={profile} />
+      <View style={styles.safety}>
+        <ListRow
+          danger
+          icon="flag-outline"
+          label={`Report ${profile.firstName}`}
+          onPress={() => setOpen('report')}
+        />
+        <ListRow
+          danger
+          icon="ban-outline"
+          label={`Block ${profile.firstName}`}
+          onPress={() => setOpen('block')}
+        />
+      </View>
+      <ReportSheet
+        visible={open === 'report'}
+        target={{ context: 'profile', reportedId: userId }}
+        onClose={close}
+        onSubmitted={leave}
+      />
+      <BlockDialog
+        visible={open === 'block'}
+        target={{ blockedId: userId }}
+        onClose={close}
+        onBlocked={leave}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: 'row', gap: space.md },
+  answer: { flex: 1 },
+  safety: { gap: space.sm, marginTop: space.lg },
+});

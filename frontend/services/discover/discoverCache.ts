@@ -1,0 +1,25 @@
+import type { Page } from '@audio-dating/contracts/api';
+import type { PublicProfile } from '@audio-dating/contracts/profile';
+import type { InfiniteData } from '@tanstack/react-query';
+import { itemsOf, withoutItems } from '../paging';
+import { queryClient } from '../queryClient';
+
+export const DISCOVER_KEY = 'discover';
+
+type DiscoverPages = InfiniteData<Page<PublicProfile>>;
+const everyList = { queryKey: [DISCOVER_KEY] };
+
+export function discoverCard(userId: string): PublicProfile | undefined {
+  const lists = queryClient.getQueriesData<DiscoverPages>(everyList);
+  return lists.flatMap(([, list]) => (list ? itemsOf(list) : [])).find((card) => card.userId === userId);
+}
+
+export function removeDiscoverCard(userId: string): void {
+  queryClient.setQueriesData<DiscoverPages>(everyList, (list) =>
+    withoutItems(list, (card) => card.userId === userId),
+  );
+}
+
+export function reloadDiscover(): void {
+  void queryClient.invalidateQueries(everyList);
+}
