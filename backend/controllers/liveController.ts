@@ -22,6 +22,6 @@ export async function getSchedules(): Promise<Page<HappyHourSchedule>> {
   return { items: await listSchedules() };
 }
 
-export function putSchedule({ req }: MemberCall): Promise<HappyHourSchedule> {
-  return saveSchedule(parse(scheduleSchema, req.body));
+export function putSchedule({ ctx, userId, req }: MemberCall): Promise<HappyHourSchedule> {
+  return saveSchedule(ctx, userId, parse(scheduleSchema, req.body));
 }

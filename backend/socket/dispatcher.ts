@@ -4,6 +4,7 @@ import type { ClientEvents } from '@audio-dating/contracts/events';
 import { clientEventSchemas } from '@audio-dating/contracts/liveSchemas';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Socket } from 'socket.io';
+import { refusalFor } from '../middleware/errors.ts';
 import { cutAudio } from '../services/dates/dateCommands.ts';
 import type { Connection, LiveContext } from '../services/live/liveContext.ts';
 import { Turns } from '../services/live/turns.ts';
@@ -16,7 +17,7 @@ const EVENT_BUDGET = { points: 150, duration: 10 };
 const DIAL_COST = 5;
 const ANSWER_WITHIN_MS = 5000;
 
-export const UNAVAILABLE = new Refusal(503, 'unavailable', "We can't do that right now. Please try again.");
+const TOO_SLOW = new Refusal(503, 'unavailable', "We can't do that right now. Please try again.");
 
 function isClientEvent(event: unknown): event is keyof ClientEvents {
   return typeof event === 'string' && Object.hasOwn(handlers, event);
@@ -47,15 +48,19 @@ export class Dispatcher {
   async answer(socket: Socket, connection: Connection, event: unknown, input: unknown): Promise<Ack> {
     const answered = new AbortController();
     const tooSlow = sleep(ANSWER_WITHIN_MS, undefined, { signal: answered.signal }).then(() => {
-      throw UNAVAILABLE;
+      throw TOO_SLOW;
     });
     try {
       if (!isClientEvent(event)) throw new Refusal(400, 'unknown_event', 'There is no such event.');
       const result = await Promise.race([this.run(socket, connection, event, input), tooSlow]);
       return { ok: true, ...result };
     } catch (err) {
-      if (!(err instanceof Refusal) && !this.live.stopped.aborted) this.live.log.error({ err, event }, 'An event failed');
-      return { ok: false, error: (err instanceof Refusal ? err : UNAVAILABLE).toJSON() };
+      // Whatever fails on our side is worth the client's trying again, which one code tells it.
+      const refusal = this.live.stopped.aborted ? TOO_SLOW : refusalFor(err, this.live.log);
+      return {
+        ok: false,
+        error: { ...refusal.toJSON(), ...(refusal.status >= 500 && { code: TOO_SLOW.code }) },
+      };
     } finally {
       answered.abort();
     }
@@ -76,7 +81,9 @@ export class Dispatcher {
     const { dateId, roomId } = payload as { dateId?: string; roomId?: string };
     const leaving = event === 'date:leave' || event === 'room:leave';
     const cutting = leaving && cutAudio(live, userId, dateId ?? roomId ?? '');
-    const allowed = this.budget.consume(userId, event === 'line:dial' ? DIAL_COST : 1).then(Boolean, () => false);
+    const allowed = this.budget
+      .consume(userId, event === 'line:dial' ? DIAL_COST : 1)
+      .then(Boolean, () => false);
 
     const handler = handlers[event] as Handler<Event>;
     if (!(await allowed) && !(await cutting)) {

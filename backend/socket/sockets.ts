@@ -1,15 +1,16 @@
 import type { Server as HttpServer } from 'node:http';
 import { deviceIdSchema } from '@audio-dating/contracts/liveSchemas';
 import { createAdapter } from '@socket.io/mongo-adapter';
-import mongoose from 'mongoose';
 import { Server, type Socket } from 'socket.io';
+import { database } from '../config/database.ts';
+import { refusalFor } from '../middleware/errors.ts';
 import { authenticate } from '../services/accounts/sessions.ts';
 import type { Notifier } from '../services/context.ts';
 import type { Connection, LiveContext } from '../services/live/liveContext.ts';
 import { holdSeat, socketLost } from '../services/live/presence.ts';
 import { insist } from '../services/live/turns.ts';
 import { parse, Refusal } from '../services/refusal.ts';
-import { Dispatcher, UNAVAILABLE } from './dispatcher.ts';
+import { Dispatcher } from './dispatcher.ts';
 import { StatePublisher } from './statePublisher.ts';
 
 /** Pings come often, so that the last one answered dates a silent loss to within a second. */
@@ -22,8 +23,14 @@ const sessionRoom = (sessionId: string): string => `session ${sessionId}`;
 async function admit(live: LiveContext, socket: Socket): Promise<Connection> {
   const { token, deviceId = '' } = socket.handshake.auth as Record<string, unknown>;
   const { userId, sessionId, status } = await authenticate(live, token);
-  if (status !== 'active') throw new Refusal(403, status, `Your account is ${status}.`);
-  return { userId, sessionId, deviceId: parse(deviceIdSchema, deviceId), socketId: socket.id, foreground: true };
+  if (status !== 'active') throw new Refusal(403, `account_${status}`, `Your account is ${status}.`);
+  return {
+    userId,
+    sessionId,
+    deviceId: parse(deviceIdSchema, deviceId),
+    socketId: socket.id,
+    foreground: true,
+  };
 }
 
 /** The socket.io server: who may connect, and how events and state travel. */
@@ -59,7 +66,7 @@ export class Sockets {
 
   async attach(http: HttpServer, live: LiveContext): Promise<void> {
     this.live = live;
-    const broadcasts = mongoose.connection.db!.collection('broadcasts');
+    const broadcasts = database().collection('broadcasts');
     await broadcasts.createIndex({ createdAt: 1 }, { expireAfterSeconds: BROADCAST_TTL_SEC });
     this.io.adapter(createAdapter(broadcasts, { addCreatedAtField: true }));
 
@@ -70,8 +77,12 @@ export class Sockets {
           next();
         },
         (error: unknown) => {
-          const refusal = error instanceof Refusal ? error : UNAVAILABLE;
-          next(Object.assign(new Error(refusal.message), { data: { ...refusal.toJSON(), status: refusal.status } }));
+          const refusal = refusalFor(error, live.log);
+          next(
+            Object.assign(new Error(refusal.message), {
+              data: { ...refusal.toJSON(), status: refusal.status },
+            }),
+          );
         },
       );
     });
@@ -80,9 +91,9 @@ export class Sockets {
     this.io.attach(http);
   }
 
-  /** Closes the HTTP server too. Clients see a lost connection, and so try again. */
+  /** Clients see a lost connection, and so try again. */
   async close(): Promise<void> {
-    await this.io.close();
+    if (this.live) await this.io.close();
   }
 
   private serve(live: LiveContext, dispatcher: Dispatcher, socket: Socket): void {

@@ -15,7 +15,11 @@ export async function newPlace(live: LiveContext, userId: string): Promise<Queue
   const now = live.clock.now();
   const since = session.endsAt ? session.startsAt : secondsAfter(now, -ENDLESS_SESSION_SEC);
   // Only a date that reached Reveal gave a profile away.
-  const revealed = await BlindDate.find({ members: userId, startedAt: { $gte: since }, decideBy: { $ne: null } })
+  const revealed = await BlindDate.find({
+    members: userId,
+    startedAt: { $gte: since },
+    decideBy: { $ne: null },
+  })
     .sort({ startedAt: -1 })
     .lean();
   const early = revealed.filter((date) => seatOf(date, userId).leftEarly);

@@ -1,4 +1,3 @@
-import { ageAt } from '@audio-dating/contracts/age';
 import { DATE } from '@audio-dating/contracts/limits';
 import { BlindDate } from '../../models/BlindDate.ts';
 import { Block } from '../../models/Block.ts';
@@ -13,7 +12,7 @@ import type { Candidate } from './choosePairs.ts';
 export async function loadCandidates(userIds: string[], now: Date): Promise<Map<string, Candidate>> {
   const profiles = await Profile.find(
     { _id: { $in: userIds }, listed: true },
-    'gender seeking ageMin ageMax birthDate hobbyKeys listed',
+    'gender seeking ageMin ageMax birthDate hobbyKeys',
   ).lean();
   return new Map(
     profiles.flatMap((profile) => {
@@ -34,7 +33,10 @@ export async function barredAmong(userIds: string[], now: Date): Promise<[string
   const both = { userA: among, userB: among };
   const recently = { $gt: secondsAfter(now, -DATE.retryPairSec) };
   const [dated, matched, blocks, reports] = await Promise.all([
-    BlindDate.find({ ...both, $or: [{ phase: { $ne: 'void' } }, { endedAt: recently }] }, 'userA userB').lean(),
+    BlindDate.find(
+      { ...both, $or: [{ phase: { $ne: 'void' } }, { endedAt: recently }] },
+      'userA userB',
+    ).lean(),
     Match.find(both, 'userA userB').lean(),
     Block.find({ blockerId: among, blockedId: among }, 'blockerId blockedId').lean(),
     Report.find({ reporterId: among, reportedId: among }, 'reporterId reportedId').lean(),

@@ -8,7 +8,11 @@ import { newPlace } from './places.ts';
 
 async function requireListed(userId: string): Promise<void> {
   if (await Profile.exists({ _id: userId, listed: true })) return;
-  throw new Refusal(403, 'incomplete_profile', 'Happy Hour needs a photo, a voice intro and a verified profile.');
+  throw new Refusal(
+    403,
+    'incomplete_profile',
+    'Happy Hour needs a photo, a voice intro and a verified profile.',
+  );
 }
 
 export async function enterQueue(live: LiveContext, connection: Connection): Promise<void> {
@@ -25,8 +29,10 @@ export async function enterQueue(live: LiveContext, connection: Connection): Pro
 
 export async function leaveQueue(live: LiveContext, userId: string): Promise<void> {
   const seat = await changeSeat(userId, async (current) => takeBreak(current, await dateOfSeat(current)));
-  if (seat.activity === 'paired' && seat.callId) await dates.commit(live, seat.callId, { type: 'cancel', userId });
+  if (seat.activity === 'paired' && seat.callId)
+    await dates.commit(live, seat.callId, { type: 'cancel', userId });
   // A pairing that failed in the same instant has put the member back in the queue.
-  if (seat.activity === 'paired' && (await readSeat(userId)).activity === 'waiting') await leaveQueue(live, userId);
+  if (seat.activity === 'paired' && (await readSeat(userId)).activity === 'waiting')
+    await leaveQueue(live, userId);
   await live.cluster.callAll('release', userId);
 }

@@ -33,7 +33,9 @@ async function changeAll(
 ): Promise<void> {
   await inBatches(seats, async (batch) => {
     await Promise.all(
-      batch.map(({ _id, version }) => changeSeat(_id, (seat) => (seat.version === version ? change(seat) : seat))),
+      batch.map(({ _id, version }) =>
+        changeSeat(_id, (seat) => (seat.version === version ? change(seat) : seat)),
+      ),
     );
     await refresh(live, idsOf(batch));
   });
@@ -51,7 +53,9 @@ async function choose(ready: LiveSeatRecord[], now: Date): Promise<SeatPair[]> {
   const positions = new Map(pool.map(({ _id }, index) => [_id, index]));
   const choosing = choosePairs(
     pool.map(({ _id }) => candidates.get(_id)!),
-    barred.map((pair) => pair.map((id) => positions.get(id) ?? -1) as Pair).filter((pair) => !pair.includes(-1)),
+    barred
+      .map((pair) => pair.map((id) => positions.get(id) ?? -1) as Pair)
+      .filter((pair) => !pair.includes(-1)),
   );
   for (let step = choosing.next(); ; step = choosing.next()) {
     if (step.done) return step.value.map(([one, other]) => [pool[one]!, pool[other]!]);
@@ -73,7 +77,9 @@ async function pairWaiting(live: LiveContext, sessionId: string, waiting: LiveSe
   const now = live.clock.now();
   const ready = waiting.filter(
     (seat) =>
-      canBePaired(seat, now) && live.cluster.knows(seat.device!.server) && live.switchboard.hasOpenLine(seat._id),
+      canBePaired(seat, now) &&
+      live.cluster.knows(seat.device!.server) &&
+      live.switchboard.hasOpenLine(seat._id),
   );
   const pairs = await choose(ready, now);
   await inBatches(pairs, (batch) => commitPairs(live, sessionId, batch));

@@ -1,7 +1,9 @@
 import type { HappyHourSchedule } from '@audio-dating/contracts/live';
 import { DateTime, IANAZone } from 'luxon';
 import { Schedule } from '../../models/Schedule.ts';
+import type { Context } from '../context.ts';
 import { Refusal } from '../refusal.ts';
+import { recordStaffAction } from '../staff/audit.ts';
 
 export interface Window {
   startsAt: Date;
@@ -43,12 +45,20 @@ export function regionOfZone(zone: string): string {
   return new Intl.DateTimeFormat('en', { timeZone: zone }).resolvedOptions().timeZone;
 }
 
-export async function saveSchedule(typed: HappyHourSchedule): Promise<HappyHourSchedule> {
+export async function saveSchedule(
+  ctx: Context,
+  staffId: string,
+  typed: HappyHourSchedule,
+): Promise<HappyHourSchedule> {
   const isDefault = typed.region.toLowerCase() === DEFAULT.region;
   if (!isDefault && !IANAZone.isValidZone(typed.region)) {
     throw new Refusal(400, 'invalid', 'The region must be a time zone such as Europe/London.', 'region');
   }
   const schedule = { ...typed, region: isDefault ? DEFAULT.region : regionOfZone(typed.region) };
   await Schedule.replaceOne({ region: schedule.region }, schedule, { upsert: true });
+  const { region, start, end, weekdays } = schedule;
+  await recordStaffAction(ctx, staffId, 'setSchedule', {
+    detail: `${region} ${start}–${end}, days ${weekdays.join(' ')}`,
+  });
   return schedule;
 }

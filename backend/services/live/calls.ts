@@ -59,7 +59,9 @@ export class Calls<Call extends CallRecord, Command> {
     for (const from of await model.distinct<'host', string>('host', UNSETTLED)) {
       if (cluster.draining || (await cluster.find(from))) continue;
       const orphans = await model.distinct<'_id', string>('_id', { host: from, ...UNSETTLED });
-      await Promise.all(orphans.map((id) => this.commit(live, id, { type: 'adopt', from, host: cluster.id })));
+      await Promise.all(
+        orphans.map((id) => this.commit(live, id, { type: 'adopt', from, host: cluster.id })),
+      );
     }
     const dueAt = { ...UNSETTLED.dueAt, $lte: secondsAfter(live.clock.now(), TIMER_HORIZON_SEC) };
     for (const call of await model.find({ host: cluster.id, dueAt }).lean<Call[]>()) this.arm(live, call);

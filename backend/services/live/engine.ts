@@ -87,7 +87,10 @@ export function createEngine(
     },
     async drain() {
       cluster.draining = true;
-      const running = { host: cluster.id, phase: { $in: ['connecting', 'live', 'withheld', 'reveal'] as const } };
+      const running = {
+        host: cluster.id,
+        phase: { $in: ['connecting', 'live', 'withheld', 'reveal'] as const },
+      };
       do await sleep(ROUND_MS);
       while (!live.stopped.aborted && (await BlindDate.exists({ ...running, ...UNSETTLED })));
     },

@@ -61,7 +61,11 @@ export async function readLiveState(
   const seat = await readSeat(userId);
   const date = await dateOfSeat(seat);
   const [phase, invite, lineId] = await Promise.all([
-    date ? datePhase(live, date, userId) : seat.activity === 'inRoom' ? roomPhase(live, seat) : queuePhase(seat),
+    date
+      ? datePhase(live, date, userId)
+      : seat.activity === 'inRoom'
+        ? roomPhase(live, seat)
+        : queuePhase(seat),
     isEngaged(date, userId) ? null : pendingInvite(live, userId),
     lineIdOf(live, userId, date?.host ?? (await hostOf(seat))),
   ]);

@@ -13,16 +13,26 @@ async function tellCall(live: LiveContext, seat: LiveSeatRecord, command: Contac
 }
 
 /** Records that a device is here. With `keep`, only the device that already holds the seat is recorded. */
-export async function holdSeat(live: LiveContext, connection: Connection, mode: 'take' | 'keep'): Promise<void> {
+export async function holdSeat(
+  live: LiveContext,
+  connection: Connection,
+  mode: 'take' | 'keep',
+): Promise<void> {
   const { userId } = connection;
   const seat = await changeSeat(userId, (current) =>
-    mode === 'take' || isHeldBy(current, connection) ? { ...current, device: deviceOf(live, connection) } : current,
+    mode === 'take' || isHeldBy(current, connection)
+      ? { ...current, device: deviceOf(live, connection) }
+      : current,
   );
   if (isHeldBy(seat, connection)) await tellCall(live, seat, { type: 'back', userId });
 }
 
 /** A socket has gone. `at` is when it was really lost, which may be some seconds before anyone noticed. */
-export async function socketLost(live: LiveContext, { userId, socketId }: Connection, at: Date): Promise<void> {
+export async function socketLost(
+  live: LiveContext,
+  { userId, socketId }: Connection,
+  at: Date,
+): Promise<void> {
   let held = false;
   await insist(live.stopped, async () => {
     const seat = await changeSeat(userId, (current) => {

@@ -13,7 +13,8 @@ export interface CallPlan {
   forMs?: number;
 }
 
-export type Contact = { type: 'heard' } | { type: 'lost'; agoMs: number } | { type: 'quality'; weak: boolean };
+export type Contact =
+  { type: 'heard' } | { type: 'lost'; agoMs: number } | { type: 'quality'; weak: boolean };
 
 export interface SwitchboardListener {
   contact(call: CallPlan, userId: string, contact: Contact): void;

@@ -13,8 +13,16 @@ import { newRoom } from './roomRules.ts';
 import { inviteTo, rooms } from './rooms.ts';
 
 /** Opens the match's room, or answers null if the other member has just opened it. */
-async function openRoom(live: LiveContext, match: MatchRecord, userId: string): Promise<AudioRoomRecord | null> {
-  const room = newRoom({ _id: randomUUID(), startedBy: userId, host: live.cluster.id }, match, live.clock.now());
+async function openRoom(
+  live: LiveContext,
+  match: MatchRecord,
+  userId: string,
+): Promise<AudioRoomRecord | null> {
+  const room = newRoom(
+    { _id: randomUUID(), startedBy: userId, host: live.cluster.id },
+    match,
+    live.clock.now(),
+  );
   try {
     await AudioRoom.create(room);
   } catch (error) {
@@ -66,13 +74,16 @@ export async function joinRoom(live: LiveContext, connection: Connection, matchI
   // A block or unmatch that came meanwhile found no room to end, and an ending found no seat to free.
   const stands = await requireMatch(live, userId, matchId).then(Boolean, () => false);
   room = await rooms.commit(live, roomId, stands ? { type: 'tick' } : { type: 'end', userId });
-  if (!room.active) await changeSeat(userId, (seat) => (seat.callId === roomId ? toIdle(seat, 'roomEnded') : seat));
+  if (!room.active)
+    await changeSeat(userId, (seat) => (seat.callId === roomId ? toIdle(seat, 'roomEnded') : seat));
   else if (opened) await sendInvite(live, room);
 }
 
 export async function leaveRoom(live: LiveContext, userId: string, roomId: string): Promise<void> {
   await insist(live.stopped, async () => {
-    await changeSeat(userId, (seat) => (seat.activity === 'inRoom' && seat.callId === roomId ? toIdle(seat) : seat));
+    await changeSeat(userId, (seat) =>
+      seat.activity === 'inRoom' && seat.callId === roomId ? toIdle(seat) : seat,
+    );
     await rooms.commit(live, roomId, { type: 'leave', userId });
   });
 }
