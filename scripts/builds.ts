@@ -49,7 +49,7 @@ export async function buildIfStale(build: Build): Promise<boolean> {
   const isFresh = (): boolean => existsSync(stamp) && readFileSync(stamp, 'utf8') === sources;
   if (isFresh()) return false;
 
-  console.log(`Building the ${build.name}…`);
+  console.error(`Building the ${build.name}…`);
   const draft = `${build.outDir}-${process.pid}`;
   try {
     const { ok, output } = await run(build.command(draft), {

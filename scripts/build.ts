@@ -1,0 +1,4 @@
+import { exitAfter } from '../backend/config/setupError.ts';
+import { buildApps } from './builds.ts';
+
+await exitAfter(buildApps);
