@@ -11,7 +11,7 @@ type Result<Call extends (...args: never[]) => unknown> = Awaited<ReturnType<Cal
 
 /** The servers that share the database, and calls to them. A call to this server is a plain function call. */
 export class Cluster<Calls extends Handlers<Calls>> {
-  readonly id = randomUUID();
+  readonly id: string = randomUUID();
   draining = false;
   private url = '';
   private peers = new Map<string, ServerEntryRecord>();

@@ -55,10 +55,11 @@ export class Calls<Call extends CallRecord, Command> {
   /** Takes over the calls of servers that have gone, and sets timers for what is soon due or overdue here. */
   async sweep(live: LiveContext): Promise<void> {
     const { model } = this.kind;
+    const hosted = model as unknown as Model<CallRecord>;
     const { cluster } = live;
-    for (const from of await model.distinct<'host', string>('host', UNSETTLED)) {
+    for (const from of await hosted.distinct('host', UNSETTLED)) {
       if (cluster.draining || (await cluster.find(from))) continue;
-      const orphans = await model.distinct<'_id', string>('_id', { host: from, ...UNSETTLED });
+      const orphans = await hosted.distinct('_id', { host: from, ...UNSETTLED });
       await Promise.all(
         orphans.map((id) => this.commit(live, id, { type: 'adopt', from, host: cluster.id })),
       );
