@@ -27,3 +27,8 @@ export const UNEXPECTED: ApiError = {
   code: 'unexpected',
   message: 'Something went wrong. Please try again.',
 };
+
+/** What to tell the member about anything that was thrown. */
+export function failureMessage(error: unknown): string {
+  return error instanceof ApiFailure ? error.message : UNEXPECTED.message;
+}

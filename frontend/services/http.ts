@@ -13,7 +13,8 @@ export const http = create({ baseURL: serverUrl, timeout: 30_000 });
 
 http.interceptors.request.use((request) => {
   const token = sessionToken.get();
-  if (token) request.headers.Authorization = `Bearer ${token}`;
+  // A call that sets the header to `false` goes without it.
+  if (token) request.headers.set('Authorization', `Bearer ${token}`);
   return request;
 });
 

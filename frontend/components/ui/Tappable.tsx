@@ -14,7 +14,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
   /** What a screen reader says. */
   label: string;
   onPress?(): void;
-  role?: 'button' | 'link' | 'checkbox' | 'radio' | 'switch';
+  role?: 'button' | 'tab' | 'link' | 'checkbox' | 'radio' | 'switch';
   checked?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;

@@ -1,0 +1,38 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { AppFrame } from './components/app/AppFrame';
+import { ErrorState, LoadingState } from './components/ui';
+import { useStage } from './hooks/useStage';
+import { RootNavigator } from './navigation/RootNavigator';
+import { refreshMe } from './services/me';
+import { queryClient } from './services/queryClient';
+import { store } from './store';
+import { loadFonts } from './theme';
+
+function Pages(): ReactNode {
+  const { stage, error } = useStage();
+  const [fontsReady, setFontsReady] = useState(false);
+  useEffect(() => void loadFonts().finally(() => setFontsReady(true)), []);
+
+  if (!fontsReady) return null;
+  if (stage) return <RootNavigator stage={stage} />;
+  return error ? <ErrorState error={error} onRetry={() => void refreshMe()} /> : <LoadingState />;
+}
+
+export function App(): ReactNode {
+  return (
+    <Provider store={store}>
+      <QueryClientProvider client={queryClient}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <StatusBar style="dark" />
+          <AppFrame>
+            <Pages />
+          </AppFrame>
+        </SafeAreaProvider>
+      </QueryClientProvider>
+    </Provider>
+  );
+}

@@ -1,0 +1,148 @@
+import { COUNT } from '@audio-dating/contracts/limits';
+import { Image } from 'expo-image';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePhotoUploads, type PendingPhoto } from '../../hooks/media/usePhotoUploads';
+import { colors, radius, space } from '../../theme';
+import { Banner, Icon, IconButton, ListRow, Sheet, Spinner, Tappable, Text } from '../ui';
+import { Photo } from './Photo';
+
+interface PhotoGridProps {
+  photoKeys: string[];
+  /** Saves the new list. If it rejects, the reason is shown and a new photo is kept for a retry. */
+  onChange(photoKeys: string[]): Promise<unknown>;
+  /** Tells whether a photo is on its way. */
+  onBusyChange?(busy: boolean): void;
+}
+
+function PendingTile({ photo, onDiscard }: { photo: PendingPhoto; onDiscard(): void }): ReactNode {
+  return (
+    <View style={styles.tile}>
+      <Image source={{ uri: photo.file.uri }} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      <View style={[StyleSheet.absoluteFill, styles.veil]} />
+      {photo.failure ? (
+        <IconButton
+          icon="close"
+          variant="light"
+          label="Discard the photo that wasn't added"
+          onPress={onDiscard}
+        />
+      ) : (
+        <Spinner label="Uploading photo" color="onPrimary" />
+      )}
+    </View>
+  );
+}
+
+export function PhotoGrid({ photoKeys, onChange, onBusyChange }: PhotoGridProps): ReactNode {
+  const { pending, error, add, retry, discard, rearrange } = usePhotoUploads(photoKeys, onChange);
+  const [chosen, setChosen] = useState<string | null>(null);
+  const busy = pending.some((photo) => !photo.failure);
+  const tellBusy = useEffectEvent((now: boolean) => onBusyChange?.(now));
+  useEffect(() => tellBusy(busy), [busy]);
+
+  function change(to: (key: string, others: string[]) => string[]): void {
+    if (chosen)
+      rearrange((keys) =>
+        to(
+          chosen,
+          keys.filter((key) => key !== chosen),
+        ),
+      );
+    setChosen(null);
+  }
+
+  const tiles = [
+    ...photoKeys.map((key, at) => (
+      <Tappable key={key} label={`Edit photo ${at + 1}`} onPress={() => setChosen(key)} style={styles.tile}>
+        <Photo mediaKey={key} label="" small style={StyleSheet.absoluteFill} />
+        {at === 0 && (
+          <Text variant="tiny" color="onPrimary" style={styles.main}>
+            Main
+          </Text>
+        )}
+      </Tappable>
+    )),
+    ...pending.map((photo) => (
+      <PendingTile key={photo.file.uri} photo={photo} onDiscard={() => discard(photo.file)} />
+    )),
+    <Tappable key="add" label="Add photo" onPress={add} style={[styles.tile, styles.add]}>
+      <Icon name="add-circle" size={34} color="primary" />
+    </Tappable>,
+  ];
+
+  return (
+    <View style={styles.photos}>
+      <View style={styles.grid}>
+        {Array.from({ length: COUNT.photos }, (_, at) => tiles[at] ?? <View key={at} style={styles.tile} />)}
+      </View>
+      {error && <Banner tone="error" message={error} />}
+      {pending.map(
+        ({ file, failure }) =>
+          failure && (
+            <Banner
+              key={file.uri}
+              tone="error"
+              title="A photo wasn't added"
+              message={failure.message}
+              action={
+                failure.final
+                  ? { label: 'Discard', onPress: () => discard(file) }
+                  : { label: 'Try again', onPress: () => retry(file) }
+              }
+            />
+          ),
+      )}
+      <Sheet visible={chosen !== null} title="This photo" onClose={() => setChosen(null)}>
+        {chosen !== photoKeys[0] && (
+          <ListRow
+            icon="star-outline"
+            label="Make main photo"
+            onPress={() => change((key, others) => [key, ...others])}
+          />
+        )}
+        {photoKeys.length > 1 ? (
+          <ListRow
+            icon="trash-outline"
+            label="Remove photo"
+            danger
+            onPress={() => change((_key, others) => others)}
+          />
+        ) : (
+          <Banner message="A profile needs one photo. Add another before you remove this one." />
+        )}
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  photos: { gap: space.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 10 },
+  tile: {
+    width: '31.4%',
+    aspectRatio: 3 / 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.page,
+  },
+  add: {
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryWash,
+  },
+  veil: { backgroundColor: colors.scrim },
+  main: {
+    position: 'absolute',
+    left: 6,
+    bottom: 6,
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    backgroundColor: colors.primary,
+  },
+});

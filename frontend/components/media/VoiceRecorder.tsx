@@ -1,0 +1,112 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useSyncExternalStore, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMicrophonePermission } from '../../hooks/media/useMicrophonePermission';
+import { useRecorder } from '../../hooks/media/useRecorder';
+import { failureMessage } from '../../services/ApiFailure';
+import { clockText } from '../../services/clockText';
+import type { Recorder, Recording } from '../../services/Recorder';
+import { space } from '../../theme';
+import { Banner, Button, Card, LoadingState, Text } from '../ui';
+import { HoldToRecord } from './HoldToRecord';
+import { LevelMeter } from './LevelMeter';
+import { MicrophoneDenied } from './MicrophoneDenied';
+import { VoicePlayer } from './VoicePlayer';
+
+export type { Recording };
+
+interface VoiceRecorderProps {
+  maxSec: number;
+  minSec?: number;
+  saveLabel: string;
+  /** If it rejects, the take is kept and can be saved again. */
+  onSave(recording: Recording): Promise<unknown>;
+  /** Tells whether closing the recorder now would lose a take. */
+  onDirtyChange?(dirty: boolean): void;
+}
+
+function LiveMeter({ recorder }: { recorder: Recorder }): ReactNode {
+  return <LevelMeter level={useSyncExternalStore(recorder.level.subscribe, recorder.level.get)} />;
+}
+
+export function VoiceRecorder({
+  maxSec,
+  minSec = 1,
+  saveLabel,
+  onSave,
+  onDirtyChange,
+}: VoiceRecorderProps): ReactNode {
+  const microphone = useMicrophonePermission();
+  const [state, recorder] = useRecorder(minSec, maxSec);
+  const save = useMutation({
+    mutationFn: (recording: Recording) => onSave(recording),
+    onSuccess: () => recorder.reset(),
+  });
+  const dirty = state.phase !== 'idle';
+  const tellDirty = useEffectEvent((now: boolean) => onDirtyChange?.(now));
+  useEffect(() => tellDirty(dirty), [dirty]);
+
+  if (microphone.allowed === undefined) return <LoadingState label="Waiting for the microphone" />;
+  if (!microphone.allowed) return <MicrophoneDenied onRetry={microphone.askAgain} />;
+
+  if (state.phase === 'recorded') {
+    return (
+      <View style={styles.review}>
+        <Card>
+          <VoicePlayer {...state.recording} label="your recording" />
+        </Card>
+        {save.isError && (
+          <Banner tone="error" title="Your recording wasn't saved" message={failureMessage(save.error)} />
+        )}
+        <Button
+          variant="gradient"
+          label={save.isError ? 'Try again' : saveLabel}
+          busy={save.isPending}
+          onPress={() => save.mutate(state.recording)}
+        />
+        <Button
+          variant="outline"
+          icon="refresh"
+          label="Record again"
+          disabled={save.isPending}
+          onPress={() => {
+            save.reset();
+            recorder.reset();
+          }}
+        />
+      </View>
+    );
+  }
+
+  const seconds = state.phase === 'idle' ? 0 : state.seconds;
+  const whileRecording =
+    seconds < minSec && minSec > 1 ? `Recording. Keep going for at least ${minSec} seconds.` : 'Recording';
+  return (
+    <View style={styles.recorder}>
+      <Text role="timer" variant="display" align="center" style={styles.timer}>
+        {clockText(seconds)}
+        <Text variant="subheading" color="secondary">
+          {` / ${clockText(maxSec)}`}
+        </Text>
+      </Text>
+      <LiveMeter recorder={recorder} />
+      <HoldToRecord recorder={recorder} recording={dirty} />
+      <Text variant="label" color={dirty ? 'dangerText' : 'secondary'} align="center">
+        {dirty ? whileRecording : 'Hold to record, and let go to finish'}
+      </Text>
+      <Button
+        variant="link"
+        compact
+        label={dirty ? 'Stop recording' : 'Start recording'}
+        onPress={() => (dirty ? recorder.stop() : void recorder.start())}
+      />
+      {state.phase === 'idle' && state.error && <Banner tone="error" message={state.error} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  recorder: { gap: space.xs },
+  review: { gap: space.md },
+  timer: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,3 @@
+import type * as Native from './recordingFormat';
+
+export const recordingType: typeof Native.recordingType = 'audio/webm';

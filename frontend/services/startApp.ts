@@ -1,0 +1,19 @@
+import { watchNetwork } from './connectivity';
+import { http } from './http';
+import { localFiles } from './localFiles';
+import { restoreMe } from './me';
+import { restoreOnboarding } from './onboardingProgress';
+import { beforeSignOut, restoreSession } from './session';
+import { sessionToken } from './sessionToken';
+import './socket';
+
+/** Starts what lives outside the screens. The socket connects as soon as the kept token has been read. */
+export function startApp(): void {
+  watchNetwork();
+  beforeSignOut(() => http.post('/auth/sign-out'));
+  beforeSignOut(() => localFiles.clear());
+  sessionToken.subscribe((token) => {
+    if (token) void Promise.all([restoreOnboarding(), restoreMe()]);
+  });
+  void restoreSession();
+}

@@ -1,0 +1,3 @@
+import type * as Native from './systemSettings';
+
+export const openSystemSettings: typeof Native.openSystemSettings = null;
