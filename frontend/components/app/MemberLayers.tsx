@@ -6,7 +6,7 @@ import { SafetyLayer } from '../safety/SafetyLayer';
 
 /** The pages, and above them what can reach a member on any page: messages, notices and live calls. */
 export function MemberLayers({ active, children }: { active: boolean; children: ReactNode }): ReactNode {
-  const covered = false;
+  const covered = false as boolean;
   // `inert` keeps a browser's keyboard out of the covered pages. A phone ignores it.
   const hidden = active && covered && { 'aria-hidden': true, inert: true };
   return (
