@@ -12,7 +12,7 @@ export interface LegalText {
 export const KEPT_AFTER_DELETION = [
   'Text messages that you sent stay in the other person’s chat, from “Deleted user”.',
   `If someone reported you, moderators can see what was reported until they close the report, and for ${SAFETY.eraseWithinDays} days at most.`,
-  'If there is a ban, suspension, age refusal, open report or block against you, or a report from a date, we keep it with a scrambled form of your email address. It applies again if you sign up with that address.',
+  'If there is a ban, suspension, age refusal, open report or block against you, or a report from a date, we keep it with a scrambled form of your email address. It applies again if you sign up with that address. Otherwise that scrambled form is erased after a day.',
 ];
 
 export const LEGAL: Record<LegalPage, LegalText> = {

@@ -1,6 +1,9 @@
-import type { Me } from '@audio-dating/contracts/account';
+import { pipeline } from 'node:stream/promises';
+import { EXPORT_FILE_NAME, type Me } from '@audio-dating/contracts/account';
 import { birthDateSchema, noFieldsSchema } from '@audio-dating/contracts/accountSchemas';
 import { acceptTerms, setBirthDate } from '../services/accounts/accounts.ts';
+import { exportData } from '../services/accounts/dataExport.ts';
+import { deleteAccount } from '../services/accounts/deletion.ts';
 import { meFor } from '../services/accounts/me.ts';
 import { parse } from '../services/refusal.ts';
 import type { MemberCall } from './controller.ts';
@@ -18,4 +21,13 @@ export async function putTerms({ ctx, req, userId }: MemberCall): Promise<Me> {
   parse(noFieldsSchema, req.body);
   await acceptTerms(ctx, userId);
   return meFor(ctx, userId);
+}
+
+export async function getExport({ ctx, res, userId }: MemberCall): Promise<void> {
+  const zip = await exportData(ctx, userId);
+  await pipeline(zip, res.attachment(EXPORT_FILE_NAME));
+}
+
+export function deleteMe({ ctx, userId }: MemberCall): Promise<void> {
+  return deleteAccount(ctx, userId);
 }

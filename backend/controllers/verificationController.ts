@@ -14,6 +14,7 @@ import {
   setVerified,
 } from '../services/accounts/verification.ts';
 import { parse } from '../services/refusal.ts';
+import { recordStaffAction } from '../services/staff/audit.ts';
 import type { MemberCall } from './controller.ts';
 
 export function postChallenge({ ctx, userId }: MemberCall): Promise<SelfieChallenge> {
@@ -33,10 +34,14 @@ export async function getReviews({ ctx }: MemberCall): Promise<Page<Verification
   return { items: await listPendingReviews(ctx) };
 }
 
-async function decide({ ctx, req }: MemberCall, apply: typeof setVerified): Promise<{ verified: boolean }> {
+async function decide(
+  { ctx, req, userId }: MemberCall,
+  apply: typeof setVerified,
+): Promise<{ verified: boolean }> {
   const { verified } = parse(verifiedSchema, req.body);
   const memberId = parse(idSchema.label('id'), req.params.id);
   await apply(ctx, memberId, verified);
+  await recordStaffAction(ctx, userId, verified ? 'verify' : 'unverify', { memberId });
   return { verified };
 }
 

@@ -18,8 +18,9 @@ export interface UserRecord {
   deletedAt: Date | null;
   /** When the erasure job next has work on a deleted account. */
   eraseAt: Date | null;
-  /** Of a deleted account: the keyed hash of its address, and the status that a new sign-up takes over. */
+  /** The keyed hash of the address. It is all that links a deleted account to a new sign-up. */
   emailHash: string | null;
+  /** Of a deleted account: the status that a new sign-up takes over. */
   formerStatus: Exclude<AccountStatus, 'deleted'> | null;
 }
 

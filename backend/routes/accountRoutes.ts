@@ -1,4 +1,4 @@
-import { getMe, putBirthDate, putTerms } from '../controllers/accountController.ts';
+import { deleteMe, getExport, getMe, putBirthDate, putTerms } from '../controllers/accountController.ts';
 import { getCities, getNearestCity } from '../controllers/cityController.ts';
 import {
   getReviews,
@@ -12,6 +12,8 @@ import type { Route } from './route.ts';
 
 export const accountRoutes: Route[] = [
   { method: 'get', path: '/me', access: 'signedIn', controller: getMe },
+  { method: 'delete', path: '/me', access: 'signedIn', controller: deleteMe },
+  { method: 'get', path: '/me/export', access: 'signedIn', limit: 'export', controller: getExport },
   { method: 'put', path: '/me/birth-date', access: 'active', controller: putBirthDate },
   { method: 'put', path: '/me/terms', access: 'active', controller: putTerms },
   { method: 'get', path: '/cities', access: 'active', controller: getCities },

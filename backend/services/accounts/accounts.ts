@@ -4,16 +4,20 @@ import { User } from '../../models/User.ts';
 import type { Context } from '../context.ts';
 import { refreshListing } from '../profiles/listing.ts';
 import { Refusal } from '../refusal.ts';
+import { carryOver } from './formerAccounts.ts';
+import { keyedHash } from './keyedHash.ts';
 
 /** The id of the address's account, which is made on first sign-in. */
 export async function accountFor(ctx: Context, email: string): Promise<string> {
+  const emailHash = keyedHash(ctx, 'email', email);
   const user = await User.findOneAndUpdate(
     { authId: email },
-    { $setOnInsert: { createdAt: ctx.clock.now() } },
+    { $setOnInsert: { emailHash, createdAt: ctx.clock.now() } },
     { upsert: true, returnDocument: 'after' },
   )
     .orFail()
     .lean();
+  await carryOver(ctx, emailHash);
   return user._id;
 }
 

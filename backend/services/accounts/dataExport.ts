@@ -4,13 +4,12 @@ import { buffer } from 'node:stream/consumers';
 import { ZipArchive } from 'archiver';
 import { BlindDate } from '../../models/BlindDate.ts';
 import { Profile } from '../../models/Profile.ts';
-import { Report } from '../../models/Report.ts';
 import { User } from '../../models/User.ts';
 import { chatExport } from '../chat/chatExport.ts';
 import type { Context } from '../context.ts';
 import { type OwnFile, ownFiles } from '../media/files.ts';
 import { toOwnProfile } from '../profiles/views.ts';
-import { listBlocks } from '../safety/blocks.ts';
+import { ownSafetyRecords } from '../safety/ownRecords.ts';
 import { listPasskeys } from './passkeys.ts';
 
 const README = `This is your Audio Dating data.
@@ -44,8 +43,7 @@ async function gatherRecords(userId: string): Promise<Record<string, unknown>> {
     profile: profile && { ...toOwnProfile(profile), cityCentre: { lat: profile.lat, lng: profile.lng } },
     dates: await ownDates(userId),
     ...(await chatExport(userId)),
-    blocks: await listBlocks(userId),
-    reports: await Report.find({ reporterId: userId }, '-_id context reason note createdAt').lean(),
+    ...(await ownSafetyRecords(userId)),
   };
 }
 

@@ -1,0 +1,101 @@
+import { Passkey } from '../../models/Passkey.ts';
+import { PasskeyChallenge } from '../../models/PasskeyChallenge.ts';
+import { Profile } from '../../models/Profile.ts';
+import { User, type UserRecord } from '../../models/User.ts';
+import { Verification } from '../../models/Verification.ts';
+import { forgetChat } from '../chat/forgetChat.ts';
+import { announceToMatches } from '../chat/matches.ts';
+import type { Context } from '../context.ts';
+import { forgetDiscover } from '../discover/forgetDiscover.ts';
+import { forgetLive } from '../live/forgetLive.ts';
+import { releaseAllMedia } from '../media/claim.ts';
+import { refreshListing } from '../profiles/listing.ts';
+import { forgetSafety } from '../safety/forgetSafety.ts';
+import { carryOver, hasAnythingAgainst } from './formerAccounts.ts';
+import { keyedHash } from './keyedHash.ts';
+import { revokeSessions } from './sessions.ts';
+
+export const ERASE_NOW_JOB = 'erase an account';
+
+const DAY_MS = 86_400_000;
+/** The emptied account stays this long, for a report that is still being written and a write that was on its way. */
+const GRACE_MS = DAY_MS;
+const RECHECK_MS = 7 * DAY_MS;
+/** An erasure that fails or is cut short is tried again after this long. */
+const RETRY_MS = 300_000;
+
+async function shutOut(ctx: Context, userId: string): Promise<void> {
+  await refreshListing(ctx, userId);
+  await ctx.live.evict(userId);
+  await revokeSessions(ctx, userId);
+  await announceToMatches(ctx, userId);
+}
+
+/** Ends the account at once. The same write makes its erasure due, so nothing can leave it half deleted. */
+export async function deleteAccount(ctx: Context, userId: string): Promise<void> {
+  const user = await User.findById(userId).orFail().lean();
+  const now = ctx.clock.now();
+  await User.updateOne(
+    { _id: userId, status: { $ne: 'deleted' } },
+    [
+      {
+        $set: {
+          formerStatus: '$status',
+          notice: { $cond: [{ $eq: ['$status', 'active'] }, null, '$notice'] },
+          status: 'deleted',
+          authId: `deleted:${userId}`,
+          emailHash: keyedHash(ctx, 'email', user.authId),
+          birthDate: null,
+          verified: false,
+          termsAcceptedAt: null,
+          deletedAt: now,
+          eraseAt: now,
+        },
+      },
+    ],
+    { updatePipeline: true },
+  );
+  await shutOut(ctx, userId);
+  await ctx.jobs.schedule(ERASE_NOW_JOB, new Date(), {});
+}
+
+async function erase(ctx: Context, userId: string): Promise<void> {
+  await shutOut(ctx, userId);
+  await Profile.deleteOne({ _id: userId });
+  await Verification.deleteOne({ _id: userId });
+  await Passkey.deleteMany({ userId });
+  await PasskeyChallenge.deleteMany({ userId });
+  await forgetLive(userId);
+  await forgetDiscover(userId);
+  await forgetChat(userId);
+  await forgetSafety(ctx, userId);
+  await releaseAllMedia(ctx, userId);
+}
+
+/** Removes the emptied account itself once its grace is over and nothing stands against it. */
+async function removeOrKeep(ctx: Context, { _id, emailHash, deletedAt }: UserRecord): Promise<void> {
+  if (emailHash) await carryOver(ctx, emailHash);
+  const now = ctx.clock.now().getTime();
+  const graceEnds = (deletedAt?.getTime() ?? now) + GRACE_MS;
+  if (now < graceEnds) {
+    await User.updateOne({ _id }, { eraseAt: new Date(graceEnds) });
+  } else if (await hasAnythingAgainst(await User.findById(_id).orFail().lean())) {
+    await User.updateOne({ _id }, { eraseAt: new Date(now + RECHECK_MS) });
+  } else {
+    await User.deleteOne({ _id });
+  }
+}
+
+/** Each account is claimed by moving its time on, so two servers never erase the same one together. */
+export async function eraseDueAccounts(ctx: Context): Promise<void> {
+  for (;;) {
+    const now = ctx.clock.now();
+    const user = await User.findOneAndUpdate(
+      { status: 'deleted', eraseAt: { $lte: now } },
+      { eraseAt: new Date(now.getTime() + RETRY_MS) },
+    ).lean();
+    if (!user) return;
+    await erase(ctx, user._id);
+    await removeOrKeep(ctx, user);
+  }
+}
