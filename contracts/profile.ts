@@ -61,3 +61,16 @@ export type ProfilePatch = Partial<Omit<OwnProfile, 'city' | 'voiceIntroSec'>>;
 
 /** Limits on the profile's one-line texts, in characters as people see them. */
 export const LINE = { question: 120, title: 100, artist: 100 } as const;
+
+/** Every text in these fields that others will read. */
+export function profileTexts(fields: ProfilePatch): string[] {
+  const { firstName = '', whatMatters = '', hobbies = [], prompts = [], songs = [], shows = [] } = fields;
+  return [
+    firstName,
+    whatMatters,
+    ...hobbies,
+    ...prompts.flatMap(({ question, answer }) => [question, answer]),
+    ...songs.flatMap(({ title, artist }) => [title, artist]),
+    ...shows.flatMap(({ title, summary }) => [title, summary]),
+  ].filter(Boolean);
+}

@@ -1,7 +1,7 @@
 import { roundCoordinate } from '@audio-dating/contracts/city';
 import { hobbyKey } from '@audio-dating/contracts/hobbies';
 import { VOICE } from '@audio-dating/contracts/limits';
-import type { ProfilePatch } from '@audio-dating/contracts/profile';
+import { type ProfilePatch, profileTexts } from '@audio-dating/contracts/profile';
 import { Profile, type ProfileRecord } from '../../models/Profile.ts';
 import { User } from '../../models/User.ts';
 import { findCity } from '../cities/cities.ts';
@@ -70,20 +70,6 @@ function mediaKeys({ photoKeys = [], voiceIntroKey }: ProfilePatch): string[] {
   return voiceIntroKey ? [...photoKeys, voiceIntroKey] : photoKeys;
 }
 
-function wordsOf(patch: ProfilePatch): string {
-  const { firstName, whatMatters, hobbies = [], prompts = [], songs = [], shows = [] } = patch;
-  return [
-    firstName,
-    whatMatters,
-    ...hobbies,
-    ...prompts.flatMap(({ question, answer }) => [question, answer]),
-    ...songs.flatMap(({ title, artist }) => [title, artist]),
-    ...shows.flatMap(({ title, summary }) => [title, summary]),
-  ]
-    .filter(Boolean)
-    .join('\n');
-}
-
 /** Saves all of a parsed patch or none of it, and leaves every other field as it is. */
 export async function updateProfile(ctx: Context, userId: string, patch: ProfilePatch): Promise<void> {
   if (await User.exists({ _id: userId, ageRefused: true })) {
@@ -100,10 +86,11 @@ export async function updateProfile(ctx: Context, userId: string, patch: Profile
   };
   const before = await Profile.findByIdAndUpdate(userId, { $set: changes }, { upsert: true }).lean();
   await refreshListing(ctx, userId);
+  ctx.notify.send(userId, 'account:changed', {});
 
   const kept = mediaKeys({ ...before, ...patch });
   const dropped = mediaKeys(before ?? {}).filter((key) => !kept.includes(key));
   if (dropped.length > 0) await releaseMedia(ctx, dropped);
-  const words = wordsOf(patch);
+  const words = profileTexts(patch).join('\n');
   if (words) await screenText(ctx, userId, words, { kind: 'profile' });
 }

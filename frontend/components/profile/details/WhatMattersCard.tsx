@@ -1,0 +1,34 @@
+import { countCharacters } from '@audio-dating/contracts/text';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space, textSize } from '../../../theme';
+import { Text } from '../../ui';
+import { paragraphs } from './Section';
+
+/** A statement up to this long is set as a headline. */
+const SHORT = 90;
+
+export function WhatMattersCard({ text }: { text: string }): ReactNode {
+  const short = countCharacters(text) <= SHORT;
+  return (
+    <View style={styles.card}>
+      <Text level={3} variant="label" color="lilac">
+        What matters to me
+      </Text>
+      <Text variant={short ? 'title' : 'subheading'} color="onDark" style={!short && styles.long}>
+        {paragraphs(text)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: 10,
+    padding: space.xl,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.primaryDeep,
+    overflow: 'hidden',
+  },
+  long: { fontSize: textSize(18), lineHeight: textSize(26) },
+});

@@ -1,0 +1,67 @@
+import type { ContactDetail } from '@audio-dating/contracts/contactDetails';
+import type { ProfilePatch } from '@audio-dating/contracts/profile';
+import { useState } from 'react';
+import type { ApiFailure } from '../../services/http';
+import { draftOf, keepDraft } from '../../services/profile/drafts';
+import { changesFrom, newContactDetail, sameValue, sectionOf } from '../../services/profile/sections';
+import type { SectionName } from '../../store/profileDrafts';
+import { useOnline } from '../useOnline';
+import { useSavedProfile } from './useOwnProfile';
+import type { SectionForm } from './useSectionForm';
+import { useUpdateProfile } from './useUpdateProfile';
+
+interface Options {
+  onDone(): void;
+  /** Given, the editor closes without waiting for the server, and this hears of a failure. */
+  onLateFailure?(failure: ApiFailure): void;
+}
+
+export interface SectionSave {
+  save(): void;
+  busy: boolean;
+  failure: ApiFailure | null;
+  /** Set while the member is being asked about a contact detail. */
+  warning: { detail: ContactDetail; saveAnyway(): void; dismiss(): void } | null;
+}
+
+/** Checks the form, asks about contact details, and sends what changed. The draft goes only once it is saved. */
+export function useSectionSave(section: SectionName, form: SectionForm, options: Options): SectionSave {
+  const { onDone, onLateFailure } = options;
+  const saved = sectionOf(useSavedProfile(), section);
+  const online = useOnline();
+  const update = useUpdateProfile();
+  const [asking, setAsking] = useState<{ detail: ContactDetail; patch: ProfilePatch } | null>(null);
+
+  function send(patch: ProfilePatch): void {
+    setAsking(null);
+    const sentDraft = draftOf(section);
+    const optimistic = online && onLateFailure;
+    update.mutateAsync(patch, { onSuccess: optimistic ? undefined : onDone }).then(
+      () => sameValue(draftOf(section), sentDraft) && keepDraft(section, undefined),
+      (failure: ApiFailure) => optimistic && onLateFailure(failure),
+    );
+    if (optimistic) onDone();
+  }
+
+  function check(cleaned: ProfilePatch): void {
+    const patch = changesFrom(saved, cleaned);
+    if (!patch) {
+      keepDraft(section, undefined);
+      return onDone();
+    }
+    const detail = newContactDetail(saved, patch);
+    if (detail) setAsking({ detail, patch });
+    else send(patch);
+  }
+
+  return {
+    save: () => void form.handleSubmit(check)(),
+    busy: update.isPending,
+    failure: update.error,
+    warning: asking && {
+      detail: asking.detail,
+      saveAnyway: () => send(asking.patch),
+      dismiss: () => setAsking(null),
+    },
+  };
+}
