@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
+import { HobbiesEditor } from './hobbies/HobbiesEditor';
 
-export function HobbiesStep(props: { onDone(): void }): ReactNode {
-  return null; /* SEAM profile */
+export function HobbiesStep({ onDone }: { onDone(): void }): ReactNode {
+  return <HobbiesEditor step={{ title: 'What do you love doing?', onDone }} />;
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
+import { PromptsEditor } from './prompts/PromptsEditor';
 
-export function PromptsStep(props: { onDone(): void }): ReactNode {
-  return null; /* SEAM profile */
+export function PromptsStep({ onDone }: { onDone(): void }): ReactNode {
+  return <PromptsEditor step={{ title: 'Give them something to ask', onDone }} />;
 }

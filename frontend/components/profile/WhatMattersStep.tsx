@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
+import { WhatMattersEditor } from './WhatMattersEditor';
 
-export function WhatMattersStep(props: { onDone(): void }): ReactNode {
-  return null; /* SEAM profile */
+export function WhatMattersStep({ onDone }: { onDone(): void }): ReactNode {
+  return <WhatMattersEditor step={{ title: 'What matters to you?', onDone }} />;
 }

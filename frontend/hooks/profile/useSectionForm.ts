@@ -6,6 +6,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { draftOf, keepDraft } from '../../services/profile/drafts';
 import { changesFrom, sectionOf } from '../../services/profile/sections';
 import type { Draft, SectionName } from '../../store/profileDrafts';
+import { useDrafts } from './useDrafts';
 import { useSavedProfile } from './useOwnProfile';
 
 export type SectionForm = UseFormReturn<Draft, unknown, ProfilePatch>;
@@ -17,16 +18,17 @@ const resolver = joiResolver(profilePatchSchema, {
   errors: { wrap: { label: false } },
 });
 
-/** A section's form, under the server's own rules. Every change is kept as a draft. Drafts must be loaded. */
+/** A section's form, under the server's own rules. Every change is kept as a draft. */
 export function useSectionForm(section: SectionName): SectionForm {
   const saved = sectionOf(useSavedProfile(), section);
+  const restored = useDrafts() !== null;
   const form = useForm<Draft, unknown, ProfilePatch>({
     resolver,
     mode: 'onChange',
     defaultValues: { ...saved, ...draftOf(section) },
   });
 
-  const keep = useEffectEvent((values: Draft) => keepDraft(section, changesFrom(saved, values)));
+  const keep = useEffectEvent((values: Draft) => restored && keepDraft(section, changesFrom(saved, values)));
   useEffect(
     () => form.subscribe({ formState: { values: true }, callback: ({ values }) => keep(values) }),
     [form],
@@ -39,7 +41,7 @@ export function useSectionForm(section: SectionName): SectionForm {
     if (draftOf(section)) void form.trigger();
   });
   const savedVersion = JSON.stringify(saved);
-  useEffect(() => follow(), [savedVersion]);
+  useEffect(() => follow(), [savedVersion, restored]);
 
   return form;
 }

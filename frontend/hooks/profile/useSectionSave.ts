@@ -6,7 +6,7 @@ import { draftOf, keepDraft } from '../../services/profile/drafts';
 import { changesFrom, newContactDetail, sameValue, sectionOf } from '../../services/profile/sections';
 import type { SectionName } from '../../store/profileDrafts';
 import { useOnline } from '../useOnline';
-import { useSavedProfile } from './useOwnProfile';
+import { useOwnProfile, useSavedProfile } from './useOwnProfile';
 import type { SectionForm } from './useSectionForm';
 import { useUpdateProfile } from './useUpdateProfile';
 
@@ -28,6 +28,7 @@ export interface SectionSave {
 export function useSectionSave(section: SectionName, form: SectionForm, options: Options): SectionSave {
   const { onDone, onLateFailure } = options;
   const saved = sectionOf(useSavedProfile(), section);
+  const shown = useOwnProfile();
   const online = useOnline();
   const update = useUpdateProfile();
   const [asking, setAsking] = useState<{ detail: ContactDetail; patch: ProfilePatch } | null>(null);
@@ -44,8 +45,9 @@ export function useSectionSave(section: SectionName, form: SectionForm, options:
   }
 
   function check(cleaned: ProfilePatch): void {
-    const patch = changesFrom(saved, cleaned);
-    if (!patch) {
+    // Going back to the saved text is a change too, while another save is on its way.
+    const patch = { ...changesFrom(saved, cleaned), ...changesFrom(shown, cleaned) };
+    if (Object.keys(patch).length === 0) {
       keepDraft(section, undefined);
       return onDone();
     }

@@ -1,0 +1,164 @@
+import { COUNT } from '@audio-dating/contracts/limits';
+import type { Prompt } from '@audio-dating/contracts/profile';
+import { findQuestion, openingQuestion, questionAfter } from '@audio-dating/contracts/prompts';
+import { cleanText } from '@audio-dating/contracts/text';
+import { useState, type ReactNode } from 'react';
+import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useSectionForm } from '../../../hooks/profile/useSectionForm';
+import { useMe } from '../../../hooks/useMe';
+import { colors, radius, space } from '../../../theme';
+import { Button, Card, FieldError, IconButton, Text } from '../../ui';
+import { EditorFrame, type Step } from '../editing/EditorFrame';
+import { type Movers, SortableList } from '../editing/SortableList';
+import { useUndo } from '../editing/useUndo';
+import { PromptSheet } from './PromptSheet';
+import { QuestionCard } from './QuestionCard';
+
+interface AnswerCardProps extends Movers {
+  prompt: Prompt;
+  error?: string;
+  onEdit(): void;
+  onRemove(): void;
+}
+
+function AnswerCard({
+  prompt: { question, answer },
+  error,
+  grip,
+  arrows,
+  onEdit,
+  onRemove,
+}: AnswerCardProps): ReactNode {
+  return (
+    <Card style={[styles.card, error !== undefined && styles.refused]}>
+      <Text variant="label" color="primary">
+        {question}
+      </Text>
+      <Text variant="subheading" numberOfLines={4}>
+        {answer}
+      </Text>
+      <FieldError message={error} />
+      <View style={styles.tools}>
+        {grip}
+        {arrows}
+        <View style={styles.spacer} />
+        <IconButton icon="trash-outline" label={`Remove: ${question}`} onPress={onRemove} />
+        <IconButton icon="pencil" variant="tint" label={`Edit: ${question}`} onPress={onEdit} />
+      </View>
+    </Card>
+  );
+}
+
+export function PromptsEditor({ step }: { step?: Step }): ReactNode {
+  const form = useSectionForm('prompts');
+  const { control } = form;
+  const list = useFieldArray({ control, name: 'prompts' });
+  const watched = useWatch({ control, name: 'prompts' }) ?? [];
+  const { errors } = useFormState({ control });
+  const undo = useUndo<Prompt>('Prompt removed.', list.insert);
+  const [writing, setWriting] = useState<{ at: number; browse: boolean; before?: Prompt } | null>(null);
+  const { id } = useMe();
+  const [dealt, setDealt] = useState(() => openingQuestion(id, []));
+
+  // The form tells of a moved or removed row a moment after the list has changed.
+  const prompts: Prompt[] = form.getValues('prompts') ?? watched;
+  const taken = prompts.map(({ question }) => question);
+  const offered = taken.includes(dealt) ? questionAfter(dealt, taken) : dealt;
+
+  function begin(browse: boolean): void {
+    undo.forget();
+    list.append({ question: offered, answer: '' }, { shouldFocus: false });
+    setWriting({ at: prompts.length, browse });
+  }
+
+  /** A prompt left without an answer goes, and one that had an answer can be brought back. */
+  function finish({ at, before }: { at: number; before?: Prompt }): void {
+    setWriting(null);
+    if (cleanText(prompts[at]?.answer ?? '') === '') remove(at, before);
+  }
+
+  function remove(at: number, prompt?: Prompt): void {
+    if (prompt?.answer) undo.offer({ ...prompt }, at);
+    list.remove(at);
+  }
+
+  function card(at: number, movers: Movers): ReactNode {
+    const prompt = prompts[at];
+    const { question, answer } = errors.prompts?.[at] ?? {};
+    return (
+      prompt && (
+        <AnswerCard
+          {...movers}
+          prompt={prompt}
+          error={writing ? undefined : (answer ?? question)?.message}
+          onEdit={() => {
+            undo.forget();
+            setWriting({ at, browse: false, before: { ...prompt } });
+          }}
+          onRemove={() => remove(at, prompt)}
+        />
+      )
+    );
+  }
+
+  return (
+    <EditorFrame
+      section="prompts"
+      form={form}
+      step={step}
+      title="Prompts"
+      intro="Answer up to three. One real detail gives a date something to ask about."
+    >
+      {undo.banner}
+      {prompts.length > 0 && (
+        <SortableList
+          rows={list.fields.map((field, at) => ({ key: field.id, name: taken[at] ?? '' }))}
+          onMove={list.move}
+          renderRow={card}
+        />
+      )}
+      {prompts.length < COUNT.prompts ? (
+        <View style={styles.next}>
+          <Text
+            level={2}
+            variant="label"
+            color="secondary"
+          >{`Prompt ${prompts.length + 1} of ${COUNT.prompts}`}</Text>
+          <QuestionCard
+            question={offered}
+            onAnother={() => setDealt(questionAfter(offered, taken))}
+            onBrowse={() => begin(true)}
+          >
+            <Text color="label" style={styles.hint}>
+              {findQuestion(offered)?.hint}
+            </Text>
+            <Button variant="light" icon="pencil" label="Answer this one" onPress={() => begin(false)} />
+          </QuestionCard>
+        </View>
+      ) : (
+        <Text variant="caption" color="secondary" align="center">
+          That&apos;s all three. To answer another question, edit or remove one.
+        </Text>
+      )}
+      {writing && (
+        <PromptSheet
+          form={form}
+          prompts={prompts}
+          at={writing.at}
+          startBrowsing={writing.browse}
+          onClose={() => finish(writing)}
+        />
+      )}
+    </EditorFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 6, paddingBottom: space.sm, borderRadius: radius.sheet, overflow: 'hidden' },
+  refused: { borderColor: colors.danger },
+  tools: { flexDirection: 'row', marginLeft: -space.md, marginRight: -space.sm },
+  spacer: { flex: 1 },
+  next: { gap: space.sm },
+  hint: { minHeight: 44, marginBottom: space.sm },
+});
