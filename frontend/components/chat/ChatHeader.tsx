@@ -15,7 +15,7 @@ export function ChatHeader({ match, onMore }: { match: MatchSummary; onMore(): v
 
   const who = (
     <>
-      <Avatar mediaKey={photoKey} name={firstName} size={36} />
+      <Avatar mediaKey={photoKey} size={36} />
       <View style={styles.words}>
         <Text level={1} variant="heading" numberOfLines={1}>
           {firstName}

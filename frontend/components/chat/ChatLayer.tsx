@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import { useChatUpdates } from '../../hooks/chat/useChatUpdates';
 
-export function ChatLayer(): ReactNode {
-  return null; /* SEAM social */
+/** What chat does on every screen. It draws nothing itself. */
+export function ChatLayer(): null {
+  useChatUpdates();
+  return null;
 }

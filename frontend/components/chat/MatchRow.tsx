@@ -23,7 +23,7 @@ export function MatchRow({ match, onPress }: { match: MatchSummary; onPress(): v
   const label = [partner.firstName, partner.demo && 'Demo', unread && 'unread', preview, when];
   return (
     <Tappable label={label.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
-      <Avatar mediaKey={partner.photoKey} name={partner.firstName} size={48} />
+      <Avatar mediaKey={partner.photoKey} size={48} />
       <View style={styles.words}>
         <View style={styles.line}>
           <Text variant="button" numberOfLines={1} style={styles.name}>

@@ -19,13 +19,7 @@ export const DiscoverCard = memo(function DiscoverCard({ profile }: { profile: P
         onPress={() => navigation.navigate('ProfileView', { userId })}
         style={styles.person}
       >
-        <Avatar
-          mediaKey={profile.photoKeys[0] ?? null}
-          preview={profile.photoPreview}
-          name={firstName}
-          size={64}
-          ring
-        />
+        <Avatar mediaKey={profile.photoKeys[0] ?? null} preview={profile.photoPreview} size={64} ring />
         <View style={styles.words}>
           <View style={styles.title}>
             <Text variant="subheading" numberOfLines={1} style={styles.name}>

@@ -92,7 +92,7 @@ export function ProfileViewScreen({
   }
 
   return (
-    <Screen title="Profile" footer={!matched && <LikeOrPass profile={profile} />}>
+    <Screen title="Profile" ground="page" footer={!matched && <LikeOrPass profile={profile} />}>
       <ProfileDetails profile={profile} />
       <View style={styles.safety}>
         <ListRow
