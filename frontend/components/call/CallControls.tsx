@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLive } from '../../hooks/live/useLive';
+import { audioSession } from '../../services/audioSession';
+import { live } from '../../services/live/liveClient';
+import { callIn } from '../../services/live/liveView';
+import { colors, radius, space } from '../../theme';
+import { Icon, Tappable, Text, type IconName } from '../ui';
+import { useCompact } from './useCompact';
+
+interface RoundControlProps {
+  icon: IconName;
+  label: string;
+  hint?: string;
+  /** Makes the control a switch. */
+  on?: boolean;
+  onPress(): void;
+}
+
+function RoundControl({ icon, label, hint, on, onPress }: RoundControlProps): ReactNode {
+  const size = useCompact() ? 48 : 68;
+  return (
+    <Tappable
+      role={on === undefined ? 'button' : 'switch'}
+      label={label}
+      accessibilityHint={hint}
+      checked={on}
+      onPress={onPress}
+      style={styles.control}
+    >
+      <View style={[styles.circle, { width: size, height: size }, on && styles.on]}>
+        <Icon name={icon} size={size * 0.42} color={on ? 'primaryDeep' : 'onDark'} />
+      </View>
+      <Text variant="label" color="onDark">
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+/** Mute, speaker where the device has a choice, and Report with what follows from it. */
+export function CallControls(props: { onReport(): void; reportCaption?: string }): ReactNode {
+  const { onReport, reportCaption } = props;
+  const muted = useLive(({ state }) => callIn(state)?.you.muted ?? false);
+  const here = useLive(({ state }) => state?.seat === 'here');
+  const speaker = useLive((view) => view.speaker);
+  return (
+    <View style={styles.controls}>
+      <View style={styles.row}>
+        {here && (
+          <RoundControl
+            icon={muted ? 'mic-off' : 'mic'}
+            label="Mute"
+            on={muted}
+            onPress={() => live.setMuted(!muted)}
+          />
+        )}
+        {here && audioSession.canChooseSpeaker && (
+          <RoundControl
+            icon="volume-high"
+            label="Speaker"
+            on={speaker}
+            onPress={() => live.setSpeaker(!speaker)}
+          />
+        )}
+        <RoundControl icon="flag" label="Report" hint={reportCaption} onPress={onReport} />
+      </View>
+      {reportCaption ? (
+        <Text variant="caption" color="onDark" align="center">
+          {reportCaption}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { alignSelf: 'stretch', gap: space.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.xl },
+  control: { minWidth: 68, alignItems: 'center', gap: space.xs },
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.glassBorder,
+    borderRadius: radius.pill,
+    backgroundColor: colors.glass,
+  },
+  on: { backgroundColor: colors.onDark },
+});

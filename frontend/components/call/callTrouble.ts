@@ -1,0 +1,30 @@
+import { callIn, type LiveView } from '../../services/live/liveView';
+import type { StatusPillProps } from './StatusPill';
+
+export interface CallTrouble extends Omit<StatusPillProps, 'children'> {
+  /** When the call gives up. */
+  until?: string;
+}
+
+/** The one thing that most explains why a call does not sound right, if anything does. */
+export function callTrouble(view: LiveView): CallTrouble | null {
+  const call = callIn(view.state);
+  if (!call) return null;
+  const { you, partner } = call;
+  const trouble = true;
+
+  if (call.seat === 'elsewhere') return { icon: 'phone-portrait-outline', text: 'On your other device' };
+  if (view.microphoneFailed) return { icon: 'mic-off', text: "Your microphone isn't working", trouble };
+  if (you.interrupted) return { icon: 'call', text: 'Paused for your phone call', trouble };
+  const until = you.reconnectBy ?? view.reconnectBy;
+  if (until) return { icon: 'sync', text: 'Reconnecting', until, trouble };
+  if (partner?.interrupted) return { icon: 'call', text: "They're on a phone call", trouble };
+  if (partner?.reconnectBy) {
+    return { icon: 'sync', text: 'Reconnecting to them', until: partner.reconnectBy, trouble };
+  }
+  if (you.weak) return { icon: 'cellular', text: 'Your connection is weak', trouble };
+  if (partner?.weak) return { icon: 'cellular', text: 'Their connection is weak', trouble };
+  if (partner?.muted) return { icon: 'mic-off', text: "They're muted" };
+  if (you.muted) return { icon: 'mic-off', text: "You're muted" };
+  return null;
+}

@@ -1,0 +1,12 @@
+import type { LiveView } from '../../services/live/liveView';
+import { selectLiveView } from '../../services/live/liveSlice';
+import { useAppSelector } from '../../store';
+
+export function useLive<Part>(select: (view: LiveView) => Part): Part {
+  return useAppSelector((state) => select(selectLiveView(state)));
+}
+
+/** Whether a live screen is drawn over the app's pages. */
+export function useLiveCovers(): boolean {
+  return useLive(({ state, reporting }) => reporting !== null || (state !== null && state.phase !== 'idle'));
+}

@@ -1,0 +1,101 @@
+import { playCue } from './cues';
+import type { Line } from './Line';
+import { followSpeech } from './speechLevels';
+import { webRtc } from './webrtc';
+import type { Microphone } from './webrtcTypes';
+
+export interface Call {
+  roomId: string;
+  line: Line | null;
+  /** Silence is still sent, since the server takes missing packets for a lost connection. */
+  muted: boolean;
+  deafened: boolean;
+}
+
+/** The chime's head start on the microphone. */
+export const CHIME_LEAD_MS = 200;
+
+/** Holds the microphone for exactly as long as a date or an audio room lasts. */
+export class CallAudio {
+  failed = false;
+  private call: Call | null = null;
+  private microphone: Microphone | null = null;
+  private attached: { line: Line; stopFollowing(): void } | null = null;
+  private chime: ReturnType<typeof setTimeout> | null = null;
+  private attempt = 0;
+
+  /** `onChange` must lead to a new `update`. */
+  constructor(private readonly onChange: () => void) {}
+
+  get sending(): boolean {
+    return this.attached !== null;
+  }
+
+  /** Null stops the microphone and playback before it returns. */
+  update(call: Call | null): void {
+    if (this.call && this.call.roomId !== call?.roomId) this.end();
+    if (!call) return;
+    const starting = !this.call;
+    this.call = call;
+    if (starting) this.begin();
+
+    if (this.attached?.line !== call.line) this.detach();
+    if (!this.microphone || this.chime) return;
+    this.microphone.track.enabled = !call.muted;
+    if (call.line && !this.attached) {
+      call.line.send(this.microphone);
+      this.attached = { line: call.line, stopFollowing: followSpeech(call.line) };
+    }
+    call.line?.setPlaying(!call.deafened);
+  }
+
+  retry(): void {
+    if (this.call && this.failed) void this.openMicrophone();
+  }
+
+  private begin(): void {
+    playCue('start');
+    this.chime = setTimeout(() => {
+      this.chime = null;
+      this.onChange();
+    }, CHIME_LEAD_MS);
+    void this.openMicrophone();
+  }
+
+  private async openMicrophone(): Promise<void> {
+    const attempt = ++this.attempt;
+    this.failed = false;
+    // A headset that is unplugged takes its microphone with it; the next one takes over.
+    const onLost = (): void => {
+      if (attempt !== this.attempt) return;
+      this.releaseMicrophone();
+      void this.openMicrophone();
+    };
+    const microphone = await webRtc.openMicrophone(onLost).catch(() => null);
+    if (attempt !== this.attempt) return microphone?.release();
+    this.microphone = microphone;
+    this.failed = !microphone;
+    this.onChange();
+  }
+
+  private detach(): void {
+    this.attached?.line.setPlaying(false);
+    this.attached?.stopFollowing();
+    this.attached = null;
+  }
+
+  private releaseMicrophone(): void {
+    this.microphone?.release();
+    this.microphone = null;
+    this.detach();
+  }
+
+  private end(): void {
+    this.attempt++;
+    this.releaseMicrophone();
+    if (this.chime) clearTimeout(this.chime);
+    this.chime = null;
+    this.call = null;
+    this.failed = false;
+  }
+}

@@ -1,0 +1,37 @@
+import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
+import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { Vibration } from 'react-native';
+import end from '../../assets/sounds/end.wav';
+import match from '../../assets/sounds/match.wav';
+import nudge from '../../assets/sounds/nudge.wav';
+import start from '../../assets/sounds/start.wav';
+
+const CUES = {
+  // Long enough to be felt in a pocket.
+  start: { sound: start, touch: async () => Vibration.vibrate(200) },
+  nudge: { sound: nudge, touch: () => impactAsync(ImpactFeedbackStyle.Light) },
+  end: { sound: end, touch: () => impactAsync(ImpactFeedbackStyle.Soft) },
+  match: { sound: match, touch: () => notificationAsync(NotificationFeedbackType.Success) },
+};
+
+export type Cue = keyof typeof CUES;
+
+const players = new Map<Cue, AudioPlayer>();
+
+function playerFor(cue: Cue): AudioPlayer {
+  // Without this option iOS ends the audio session when the sound stops, which silences the call.
+  const player = players.get(cue) ?? createAudioPlayer(CUES[cue].sound, { keepAudioSessionActive: true });
+  players.set(cue, player);
+  return player;
+}
+
+/** Loads the sounds ahead of the date, so that the chime is not late. */
+export function loadCues(): void {
+  for (const cue of Object.keys(CUES) as Cue[]) playerFor(cue);
+}
+
+/** A short sound and a touch. A device that can give neither loses nothing else. */
+export function playCue(cue: Cue): void {
+  const player = playerFor(cue);
+  void Promise.allSettled([player.seekTo(0).then(() => player.play()), CUES[cue].touch()]);
+}

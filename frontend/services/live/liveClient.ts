@@ -1,0 +1,54 @@
+import { AppState } from 'react-native';
+import { store } from '../../store';
+import { accountStorage } from '../accountStorage';
+import { beforeSignOut } from '../session';
+import { sessionToken } from '../sessionToken';
+import { isSocketConnected, onServerEvent, onSocketChange, sendEvent } from '../socket';
+import { LiveSeat, type LiveMemory } from './LiveSeat';
+import { liveViewChanged } from './liveSlice';
+import { onPageClosing } from './pageClosing';
+
+const MEMORY = 'live';
+
+export const live = new LiveSeat();
+
+function tellPresence(): void {
+  void sendEvent('app:presence', { foreground: AppState.currentState !== 'background' });
+}
+
+// The socket connects before any screen mounts, and its first state must not be missed.
+onServerEvent('live:state', (state) => live.receive(state));
+onSocketChange((connected) => {
+  live.setConnected(connected);
+  if (connected && AppState.currentState === 'background') tellPresence();
+});
+live.setConnected(isSocketConnected());
+sessionToken.subscribe(() => live.receive(null));
+beforeSignOut(() => live.leaveDate());
+
+/** Runs the live client while its screens can be shown, so a microphone is never open without them. */
+export function runLiveClient(): () => void {
+  let stopped = false;
+  void accountStorage
+    .get<LiveMemory>(MEMORY)
+    .catch(() => null)
+    .then((memory) => {
+      if (stopped) return;
+      live.start(
+        {
+          show: (view) => store.dispatch(liveViewChanged(view)),
+          remember: (kept) => void accountStorage.set(MEMORY, kept),
+        },
+        memory,
+      );
+    });
+  const presence = AppState.addEventListener('change', tellPresence);
+  const stopWatchingPage = onPageClosing(() => live.closing());
+
+  return () => {
+    stopped = true;
+    presence.remove();
+    stopWatchingPage();
+    live.stop();
+  };
+}

@@ -1,0 +1,68 @@
+import type { ClientEvents } from '@audio-dating/contracts/events';
+import type { Decision, LivePhase, LiveState } from '@audio-dating/contracts/live';
+import type { LineFailure } from './Line';
+
+/** The events that are kept and sent again until the server acknowledges them. */
+export type KeptEvent =
+  | 'date:reportSheet'
+  | 'date:leave'
+  | 'date:status'
+  | 'date:decision'
+  | 'queue:leave'
+  | 'room:leave'
+  | 'room:status';
+
+export type Unacknowledged = { [Event in KeptEvent]?: ClientEvents[Event] };
+
+/** The date is over on this device, and the server has yet to say what follows. */
+export interface Wrapping {
+  phase: 'wrapping';
+  dateId: string;
+  left: boolean;
+}
+
+export type ShownState = (LivePhase | Wrapping) & Omit<LiveState, keyof LivePhase>;
+
+export type Shown<Phase extends ShownState['phase']> = Extract<ShownState, { phase: Phase }>;
+
+/** All that the live screens draw from. */
+export interface LiveView {
+  /** Null until the server has first been heard. */
+  state: ShownState | null;
+  connected: boolean;
+  lineOpen: boolean;
+  lineFailure: LineFailure | null;
+  /** Set while this device knows that it has lost contact during a call: when the call gives up. */
+  reconnectBy: string | null;
+  microphoneFailed: boolean;
+  speaker: boolean;
+  /** The date whose report sheet is open. It outlives the date, so that a typed note is never lost. */
+  reporting: string | null;
+  reportedDateId: string | null;
+  sendingDecision: Decision | null;
+  /** Why the last decision was refused. */
+  decisionRefusal: string | null;
+}
+
+export const NOT_LIVE: LiveView = {
+  state: null,
+  connected: false,
+  lineOpen: false,
+  lineFailure: null,
+  reconnectBy: null,
+  microphoneFailed: false,
+  speaker: false,
+  reporting: null,
+  reportedDateId: null,
+  sendingDecision: null,
+  decisionRefusal: null,
+};
+
+/** The date or audio room that the member is in, if any. */
+export function callIn(state: ShownState | null): Shown<'onDate' | 'inRoom'> | null {
+  return state?.phase === 'onDate' || state?.phase === 'inRoom' ? state : null;
+}
+
+export function dateIdIn(state: LivePhase | Wrapping | null): string | null {
+  return state && 'dateId' in state ? state.dateId : null;
+}

@@ -1,0 +1,49 @@
+import type { LivePhase, LiveState } from '@audio-dating/contracts/live';
+import type { ShownState, Unacknowledged, Wrapping } from './liveView';
+
+export interface LocalFacts {
+  unacknowledged: Unacknowledged;
+  reportedDateId: string | null;
+  now: number;
+}
+
+/**
+ * The server's state with what the member has since done on top. Nothing waits for the network, and a late
+ * state cannot put the member back into a date, queue or room that they have left.
+ */
+export function shownState(state: LiveState, facts: LocalFacts): ShownState {
+  const { serverNow, seat, lineId, invite } = state;
+  return { ...shownPhase(state, facts), serverNow, seat, lineId, invite };
+}
+
+function shownPhase(state: LivePhase, facts: LocalFacts): LivePhase | Wrapping {
+  const { unacknowledged: sent } = facts;
+
+  if (state.phase === 'inRoom') {
+    if (sent['room:leave']?.roomId === state.roomId) return { phase: 'idle', notice: null };
+    const status = sent['room:status'];
+    if (status?.roomId !== state.roomId) return state;
+    return { ...state, you: { ...state.you, muted: status.muted ?? state.you.muted } };
+  }
+  if (sent['queue:leave']) return { phase: 'idle', notice: null };
+  if (!('dateId' in state)) return state;
+
+  const { dateId } = state;
+  if (facts.reportedDateId === dateId) return { phase: 'ended', dateId, reportSheetOpen: false };
+
+  const sheet = sent['date:reportSheet'];
+  const sheetOpen = sheet?.dateId === dateId ? sheet.open : undefined;
+  if (state.phase === 'ended') return { ...state, reportSheetOpen: sheetOpen ?? state.reportSheetOpen };
+  if (state.phase !== 'onDate') return state;
+
+  const left = sent['date:leave']?.dateId === dateId;
+  if (left || facts.now >= Date.parse(state.endsAt)) return { phase: 'wrapping', dateId, left };
+
+  const status = sent['date:status'];
+  const muted = status?.dateId === dateId ? status.muted : undefined;
+  return {
+    ...state,
+    reportSheetOpen: sheetOpen ?? state.reportSheetOpen,
+    you: { ...state.you, muted: muted ?? state.you.muted },
+  };
+}
