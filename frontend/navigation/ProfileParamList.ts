@@ -6,4 +6,7 @@ export type ProfileParamList = {
   EditHobbies: undefined;
   EditPrompts: undefined;
   EditWhatMatters: undefined;
+  EditSongs: undefined;
+  EditShows: undefined;
+  MyReveal: undefined;
 };
