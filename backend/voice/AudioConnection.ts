@@ -1,5 +1,5 @@
 import { Audio, PeerConnection, type RtcConfig, type Track } from 'node-datachannel';
-import { readDescription, type LineEnd } from './sdp.ts';
+import { readCandidates, readDescription, type Endpoint, type LineEnd } from './sdp.ts';
 
 export interface ConnectionHandlers {
   onOpen(): void;
@@ -35,6 +35,11 @@ export class AudioConnection {
   describe(type: 'offer' | 'answer'): LineEnd {
     this.peer.setLocalDescription(type);
     return readDescription(this.peer.localDescription()?.sdp ?? '');
+  }
+
+  /** Where this end listens. With no STUN server to ask, that is known as soon as it is described. */
+  addresses(): Endpoint[] {
+    return readCandidates(this.peer.localDescription()?.sdp ?? '');
   }
 
   accept(sdp: string, type: 'offer' | 'answer'): void {

@@ -58,7 +58,8 @@ export class Line {
       // Written afresh without the client's candidates, so that nothing is ever sent to an address it names.
       this.connection.accept(writeDescription(offer), 'offer');
       const answer = { ...this.connection.describe('answer'), ...this.types };
-      this.answerSdp = writeDescription(answer, { ssrc, candidates: port.candidates });
+      const candidates = port.candidatesFor(this.connection.addresses());
+      this.answerSdp = writeDescription(answer, { ssrc, candidates });
     } catch (error) {
       this.connection.close();
       throw new BadOffer(`The audio offer was refused: ${(error as Error).message}.`);

@@ -3,18 +3,19 @@ import { lookup } from 'node:dns/promises';
 import { once } from 'node:events';
 import { isIPv6 } from 'node:net';
 import { networkInterfaces } from 'node:os';
-import { IceUdpMuxListener } from 'node-datachannel';
+import { IceUdpMuxListener, type RtcConfig } from 'node-datachannel';
 import type { ListenOptions } from './messages.ts';
+import type { Endpoint } from './sdp.ts';
 
-export interface Endpoint {
-  address: string;
-  port: number;
-}
+const LOOPBACK = '127.0.0.1';
 
 /** The one UDP port that all lines share. */
-export interface MediaPort extends Endpoint {
-  /** Where clients are told to send. */
-  candidates: Endpoint[];
+export interface MediaPort {
+  port: number;
+  /** Where the line for this offer listens. */
+  bindingFor(offerSdp: string): Partial<RtcConfig>;
+  /** Where a client is told to send, given where its line listens. */
+  candidatesFor(listening: Endpoint[]): Endpoint[];
   /** Keeps the port bound while there are no lines. */
   listener: IceUdpMuxListener;
 }
@@ -34,24 +35,44 @@ async function tryPort(address: string, port: number): Promise<number> {
   }
 }
 
-async function candidatesFor(bound: Endpoint, publicAddress: string | null): Promise<Endpoint[]> {
-  if (publicAddress) {
-    const { hostname, port } = new URL(`udp://${publicAddress}`);
-    const found = await lookup(hostname.replace(/^\[|\]$/g, ''), { all: true });
-    return found.map(({ address }) => ({ address, port: Number(port) || bound.port }));
-  }
-  if (bound.address !== '0.0.0.0' && bound.address !== '::') return [bound];
-  return Object.values(networkInterfaces())
-    .flatMap((addresses) => addresses ?? [])
-    .filter((own) => own.family === 'IPv4' || (bound.address === '::' && own.scopeid === 0))
-    .map(({ address }) => ({ address, port: bound.port }));
+async function resolvePublic(publicAddress: string, boundPort: number): Promise<Endpoint[]> {
+  const { hostname, port } = new URL(`udp://${publicAddress}`);
+  const found = await lookup(hostname.replace(/^\[|\]$/g, ''), { all: true });
+  return found.map(({ address }) => ({ address, port: Number(port) || boundPort }));
 }
 
-export async function openMediaPort(options: ListenOptions): Promise<MediaPort> {
-  const { address } = await lookup(options.host, { verbatim: false });
-  const bound = { address, port: await tryPort(address, options.port) };
-  const listener = new IceUdpMuxListener(bound.port, address);
+/**
+ * Browsers call from the machine's network address. From there Firefox will not call loopback, and Windows lets
+ * no program do so. Their lines listen on that address instead, for the one caller who holds the credentials.
+ */
+function addressInPlaceOfLoopback(offerSdp: string): string | undefined {
+  if (process.platform !== 'win32' && !/^o=mozilla/m.test(offerSdp)) return undefined;
+  const own = Object.values(networkInterfaces()).flatMap((addresses) => addresses ?? []);
+  return own.find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
+}
+
+export async function openMediaPort({
+  host,
+  port: wanted,
+  publicAddress,
+}: ListenOptions): Promise<MediaPort> {
+  const { address } = await lookup(host, { verbatim: false });
+  const port = await tryPort(address, wanted);
+  const listener = new IceUdpMuxListener(port, address);
   // The listener binds only once it has a handler.
   listener.onUnhandledStunRequest(() => {});
-  return { ...bound, listener, candidates: await candidatesFor(bound, options.publicAddress) };
+
+  const published = publicAddress === null ? null : await resolvePublic(publicAddress, port);
+  // The library leaves loopback out, which is all that a machine with no network has.
+  const lastResort = address === '0.0.0.0' || address === '::' ? [{ address: LOOPBACK, port }] : [];
+  return {
+    port,
+    listener,
+    bindingFor(offerSdp) {
+      const instead = address === LOOPBACK && !published && addressInPlaceOfLoopback(offerSdp);
+      if (instead) return { bindAddress: instead };
+      return { bindAddress: address, enableIceUdpMux: true, portRangeBegin: port, portRangeEnd: port };
+    },
+    candidatesFor: (listening) => published ?? [...listening, ...lastResort],
+  };
 }

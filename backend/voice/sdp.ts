@@ -1,6 +1,5 @@
 import { parse, write, type SessionDescription } from 'sdp-transform';
 import { BadOffer } from './forwarder.ts';
-import type { Endpoint } from './mediaPort.ts';
 import type { PayloadTypes } from './rtp.ts';
 
 const MAX_OFFER_CHARS = 16_000;
@@ -10,6 +9,11 @@ const MAX_OFFER_CHARS = 16_000;
  * under 64 kbit/s; DTX sends only one packet every 400 ms through a pause.
  */
 const OPUS_PARAMETERS = 'minptime=20;useinbandfec=1;usedtx=1;stereo=0;maxaveragebitrate=24000';
+
+export interface Endpoint {
+  address: string;
+  port: number;
+}
 
 /** All that is taken from one end's session description. Its addresses are left behind. */
 export interface LineEnd extends PayloadTypes {
@@ -69,6 +73,10 @@ export function readDescription(sdp: string): LineEnd {
     },
     setup: need(matching(audio.setup ?? session.setup, /^(actpass|active|passive)$/), 'has no DTLS role'),
   };
+}
+
+export function readCandidates(sdp: string): Endpoint[] {
+  return (parse(sdp).media[0]?.candidates ?? []).map(({ ip, port }) => ({ address: ip, port }));
 }
 
 /** Describes one end with no header extensions and no codec but Opus and RED, which is listed first to be used. */

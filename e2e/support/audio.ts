@@ -23,17 +23,13 @@ function toneWav(tone: Tone): Buffer {
   });
 }
 
-/** Chromium's flags for a microphone that repeats `sound`. A browser has one microphone, for all of its pages. */
-export function microphoneArgs(sound: Tone | Buffer): string[] {
+/** A WAV file for a browser's fake microphone: `openMember({ microphone: microphoneFile('low') })`. */
+export function microphoneFile(sound: Tone | Buffer): string {
   const folder = mkdtempSync(join(tmpdir(), 'audio-dating-microphone-'));
   process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
   const file = join(folder, 'sound.wav');
   writeFileSync(file, Buffer.isBuffer(sound) ? sound : toneWav(sound));
-  return [
-    '--use-fake-device-for-media-stream',
-    `--use-file-for-fake-audio-capture=${file}`,
-    '--autoplay-policy=no-user-gesture-required',
-  ];
+  return file;
 }
 
 /** The same tone for a headless member: `member.audio.voice = await toneVoice('high')`. */

@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
-import { createSocket, type Socket as UdpSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { seededRandom } from '../../../bench/support/random.ts';
+import { openUdpRelay } from './udpRelay.ts';
 
 const LOOPBACK = '127.0.0.1';
 
@@ -26,63 +26,35 @@ export const clearConditions = (changes: Partial<Conditions> = {}): Conditions =
   ...changes,
 });
 
-/** Numbers from 0 up to 1, the same for the same seed. */
-export function seededRandom(seed: number | string) {
-  let drawn = 0;
-  return () => createHash('sha1').update(`${seed}:${drawn++}`).digest().readUInt32BE() / 2 ** 32;
-}
-
 /** Relays datagrams between any number of clients and one port on loopback. */
 export async function startUdpProxy(targetPort: number, conditions = clearConditions()) {
-  const front = createSocket('udp4');
-  const flows = new Map<string, { back: UdpSocket; dead: boolean }>();
-  const draw = {
-    lossUp: seededRandom(`up ${conditions.seed}`),
-    lossDown: seededRandom(`down ${conditions.seed}`),
-  };
-  let stopped = false;
+  const target = { address: LOOPBACK, port: targetPort };
+  const draw = { up: seededRandom(2 * conditions.seed), down: seededRandom(2 * conditions.seed + 1) };
+  /** All that was sent each way, lost or not, without IP and UDP headers. */
+  const traffic = { up: { datagrams: 0, bytes: 0 }, down: { datagrams: 0, bytes: 0 } };
+  const clientPorts = new Set<number>();
+  let abandoned = new Set<number>();
 
-  function carry(flow: { dead: boolean }, way: keyof typeof draw, send: () => void) {
-    if (flow.dead || conditions.blackhole || (conditions[way] > 0 && draw[way]() < conditions[way])) return;
-    if (conditions.delayMs > 0) setTimeout(() => stopped || send(), conditions.delayMs);
+  const relay = openUdpRelay({ address: LOOPBACK, port: 0 }, target, ({ way, client, bytes }, send) => {
+    clientPorts.add(client.port);
+    traffic[way].datagrams += 1;
+    traffic[way].bytes += bytes;
+    const lost = draw[way]() < (way === 'up' ? conditions.lossUp : conditions.lossDown);
+    if (lost || conditions.blackhole || abandoned.has(client.port)) return;
+    if (conditions.delayMs > 0) setTimeout(send, conditions.delayMs);
     else send();
-  }
-
-  function openFlow(port: number, address: string) {
-    const flow = { back: createSocket('udp4').bind(0, LOOPBACK), dead: false };
-    flow.back.on('message', (datagram) => {
-      proxy.down.datagrams += 1;
-      proxy.down.bytes += datagram.length;
-      carry(flow, 'lossDown', () => front.send(datagram, port, address));
-    });
-    flows.set(`${address}:${port}`, flow);
-    return flow;
-  }
-
-  front.on('message', (datagram, { port, address }) => {
-    const flow = flows.get(`${address}:${port}`) ?? openFlow(port, address);
-    proxy.up.datagrams += 1;
-    proxy.up.bytes += datagram.length;
-    carry(flow, 'lossUp', () => flow.back.send(datagram, proxy.targetPort, LOOPBACK));
   });
-  await once(front.bind(0, LOOPBACK), 'listening');
+  await once(relay, 'listening');
 
-  const proxy = {
-    port: front.address().port,
-    targetPort,
+  return {
+    port: relay.address().port,
+    target,
     conditions,
-    /** All that was sent each way, lost or not, without IP and UDP headers. */
-    up: { datagrams: 0, bytes: 0 },
-    down: { datagrams: 0, bytes: 0 },
+    traffic,
     /** Silences every client seen so far, for good. New ones get through. */
-    abandonFlows: () => flows.forEach((flow) => (flow.dead = true)),
-    stop() {
-      stopped = true;
-      front.close();
-      for (const { back } of flows.values()) back.close();
-    },
+    abandonFlows: () => void (abandoned = new Set(clientPorts)),
+    stop: () => void relay.close(),
   };
-  return proxy;
 }
 
 /** Relays connections to one port on loopback. `rewrite` sees what the server sends. */
@@ -158,7 +130,7 @@ export async function startLink(serverUrl: string, changes: Partial<Conditions> 
   // Free ports have five digits, so the frame that carries the answer keeps its length.
   function divertAudio(chunk: Buffer) {
     const text = chunk.toString('latin1').replace(/(?<= 127\.0\.0\.1 )\d{5}(?= typ host)/g, (port) => {
-      udp.targetPort = Number(port);
+      udp.target.port = Number(port);
       return String(udp.port);
     });
     return Buffer.from(text, 'latin1');
