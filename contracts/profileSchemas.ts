@@ -31,7 +31,7 @@ export const firstNameSchema: Joi.StringSchema = textSchema({ min: TEXT.firstNam
   .label('Your first name')
   .messages({ 'string.pattern.base': '{#label} needs at least one letter.' });
 
-export const genderSchema: Joi.StringSchema = Joi.string()
+export const genderSchema: Joi.StringSchema<Gender> = Joi.string<Gender>()
   .trim()
   .lowercase()
   .valid(...GENDERS)

@@ -23,7 +23,8 @@ export function EntryList({ form, name, noun, blank, renderFields }: EntryListPr
   const undo = useUndo<Song | Show>(`The ${noun} was removed.`, insert);
 
   function removeEntry(at: number): void {
-    undo.offer({ ...form.getValues(`${name}.${at}`) }, at);
+    const entry = form.getValues(name)?.[at];
+    if (entry) undo.offer({ ...entry }, at);
     remove(at);
   }
 
