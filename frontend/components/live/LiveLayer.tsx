@@ -1,5 +1,1 @@
-import type { ReactNode } from 'react';
-
-export function LiveLayer(): ReactNode {
-  return null; /* SEAM date */
-}
+export { LiveLayer } from '../../navigation/LiveLayer';

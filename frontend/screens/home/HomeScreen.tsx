@@ -1,5 +1,122 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FirstDateSheet } from '../../components/home/FirstDateSheet';
+import { HappyHourCard } from '../../components/home/HappyHourCard';
+import { HomeNotice } from '../../components/home/HomeNotice';
+import { JoinButton } from '../../components/home/JoinButton';
+import { missingSteps } from '../../components/home/missingSteps';
+import { OwnAvatar } from '../../components/live/OwnAvatar';
+import { ProfileNudge } from '../../components/profile/ProfileNudge';
+import {
+  ErrorState,
+  ListRow,
+  LoadingState,
+  Screen,
+  showToast,
+  SwitchRow,
+  Tappable,
+  Text,
+} from '../../components/ui';
+import { useHappyHour } from '../../hooks/home/useHappyHour';
+import { useHappyHourReminder } from '../../hooks/home/useHappyHourReminder';
+import { useNotificationSettings } from '../../hooks/notifications/useNotificationSettings';
+import { useMe } from '../../hooks/useMe';
+import { useOnline } from '../../hooks/useOnline';
+import { size, space } from '../../theme';
+
+function HomeHeader(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <Text level={1} variant="title" style={styles.title}>
+        Happy Hour
+      </Text>
+      <Tappable label="Your profile" onPress={() => navigation.navigate('Tabs', { screen: 'Me' })}>
+        <OwnAvatar size={size.touch} />
+      </Tappable>
+    </View>
+  );
+}
+
+function ReminderSwitch(): ReactNode {
+  const { settings, turn } = useNotificationSettings();
+  const change = async (on: boolean): Promise<void> => {
+    if (!(await turn('happyHour', on))) showToast('Allow notifications in your settings to get a reminder.');
+  };
+  return (
+    <SwitchRow
+      icon="notifications"
+      label="Remind me"
+      detail="When the next Happy Hour starts"
+      value={settings.happyHour}
+      onChange={(on) => void change(on)}
+    />
+  );
+}
 
 export function HomeScreen(): ReactNode {
-  return null; /* SEAM date */
+  const navigation = useNavigation();
+  const steps = missingSteps(useMe());
+  const online = useOnline();
+  const { data: happyHour, error, refetch } = useHappyHour();
+  const [explaining, setExplaining] = useState(false);
+  useHappyHourReminder(happyHour);
+
+  const closed = happyHour?.open ? null : 'Opens when the countdown ends';
+  const obstacle = online ? (steps[0]?.label ?? closed) : "You're offline";
+
+  return (
+    <Screen ground="page" header={<HomeHeader />}>
+      <HomeNotice open={happyHour?.open ?? false} />
+      {happyHour ? (
+        <HappyHourCard happyHour={happyHour}>
+          <JoinButton obstacle={obstacle} />
+        </HappyHourCard>
+      ) : error ? (
+        <ErrorState error={error} onRetry={() => void refetch()} />
+      ) : (
+        <LoadingState />
+      )}
+
+      {steps.length > 0 && (
+        <Text level={2} variant="heading" style={styles.section}>
+          Before you can join
+        </Text>
+      )}
+      {steps.map(({ screen, ...step }) => (
+        <ListRow key={step.label} {...step} onPress={() => navigation.navigate(screen)} />
+      ))}
+      <ProfileNudge />
+
+      <Text level={2} variant="heading" style={styles.section}>
+        Your dates
+      </Text>
+      {happyHour?.nextStartsAt ? <ReminderSwitch /> : null}
+      <ListRow
+        icon="help-buoy"
+        label="How it works"
+        detail="What happens, and a microphone check"
+        onPress={() => setExplaining(true)}
+      />
+      <ListRow
+        icon="time"
+        label="Recent dates"
+        detail="Report or block someone afterwards"
+        onPress={() => navigation.navigate('RecentDates')}
+      />
+      <FirstDateSheet visible={explaining} onClose={() => setExplaining(false)} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  title: { flex: 1 },
+  section: { marginTop: space.sm },
+});

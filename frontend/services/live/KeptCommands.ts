@@ -15,6 +15,8 @@ const ORDER: readonly KeptEvent[] = [
   'queue:leave',
 ];
 
+const PASSING = [NO_ANSWER.code, 'unavailable', 'rate_limited'];
+
 export const RETRY_MS = 500;
 
 /** The latest command of each kind, sent until the server answers. None waits in line ahead of a leave. */
@@ -60,7 +62,7 @@ export class KeptCommands {
     this.inFlight.delete(payload);
     if (this.waiting[event] !== payload) return;
 
-    if (refusal?.code === NO_ANSWER.code || refusal?.code === 'unavailable') {
+    if (refusal && PASSING.includes(refusal.code)) {
       clearTimeout(this.retry);
       this.retry = setTimeout(() => this.flush(), RETRY_MS);
       return;

@@ -1,0 +1,102 @@
+import type { Page } from '@playwright/test';
+import type { HeadlessMember, MemberOptions } from '../../backend/headless/HeadlessMember.ts';
+import { startLink, type Link } from '../../backend/test/support/networkProxy.ts';
+import { expectToHear, installAudioProbe, microphoneFile, toneVoice } from '../support/audio.ts';
+import { expect, test as base, type PageOptions } from '../support/fixtures.ts';
+
+export { expect };
+
+type Options = MemberOptions & PageOptions;
+
+/** A member at a screen, whose page has the audio probe. */
+export interface Dater {
+  page: Page;
+  member: HeadlessMember;
+}
+
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+export const timer = (page: Page) => page.getByRole('timer');
+
+/** Taps Join on Home, and goes through the explanation that a device shows once. */
+export async function joinQueue(page: Page) {
+  await button(page, 'Join queue').click();
+  await button(page, "I'm ready").click();
+}
+
+export const expectWaiting = (page: Page) => expect(page.getByText('Finding a date…')).toBeVisible();
+
+/** Waits until audio has flowed both ways, from when a Leave leads to Reveal. */
+export const expectOnDate = (page: Page) =>
+  expect(page.getByText('Leave shows both profiles.')).toBeVisible();
+
+export const expectReveal = (page: Page, firstName: string) =>
+  expect(page.getByText(`Your date was ${firstName},`)).toBeAttached();
+
+/** The countdown on the screen. */
+export async function secondsShown(page: Page) {
+  const [minutes = NaN, seconds = NaN] = (await timer(page).innerText()).split(':').map(Number);
+  return minutes * 60 + seconds;
+}
+
+interface Fixtures {
+  openDater: (options?: Options) => Promise<Dater>;
+  /** Ada and Ben in two browsers, not yet queued. Ada's microphone plays the low tone and Ben's the high one. */
+  openCouple: (options?: { ada?: Options; ben?: Options }) => Promise<{ ada: Dater; ben: Dater }>;
+  /** Ada at a screen, on a date with a headless Ben who speaks the high tone. */
+  startDate: (options?: { ada?: Options; ben?: MemberOptions }) => Promise<Dater & { ben: HeadlessMember }>;
+  /** A network of one member's own, which a test can break. */
+  link: Link;
+}
+
+export const test = base.extend<Fixtures>({
+  openDater: ({ openMember }, use) =>
+    use((options = {}) =>
+      openMember({
+        ...options,
+        async prepare(page) {
+          await installAudioProbe(page);
+          await options.prepare?.(page);
+        },
+      }),
+    ),
+
+  openCouple: ({ openDater }, use) =>
+    use(async (options = {}) => {
+      const [ada, ben] = await Promise.all([
+        openDater({ firstName: 'Ada', microphone: microphoneFile('low'), ...options.ada }),
+        openDater({ firstName: 'Ben', microphone: microphoneFile('high'), ...options.ben }),
+      ]);
+      return { ada, ben };
+    }),
+
+  startDate: ({ openDater, makeMember }, use) =>
+    use(async (options = {}) => {
+      const [ada, ben] = await Promise.all([
+        openDater({ firstName: 'Ada', ...options.ada }),
+        makeMember({ firstName: 'Ben', ...options.ben }),
+      ]);
+      ben.audio.voice = await highVoice();
+      await joinQueue(ada.page);
+      await ben.joinQueue();
+      await expectOnDate(ada.page);
+      return { ...ada, ben };
+    }),
+
+  link: async ({ server }, use) => {
+    const link = await startLink(server.url);
+    await use(link);
+    link.stop();
+  },
+});
+
+let encoded: ReturnType<typeof toneVoice> | undefined;
+export const highVoice = () => (encoded ??= toneVoice('high'));
+
+export async function pairUp(ada: Dater, ben: Dater) {
+  await Promise.all([joinQueue(ada.page), joinQueue(ben.page)]);
+  await Promise.all([expectOnDate(ada.page), expectOnDate(ben.page)]);
+}
+
+export async function expectToHearEachOther(ada: Dater, ben: Dater) {
+  await Promise.all([expectToHear(ada.page, 'high'), expectToHear(ben.page, 'low')]);
+}

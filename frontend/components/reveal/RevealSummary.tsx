@@ -1,0 +1,18 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Shown } from '../../services/live/liveView';
+import { focusForScreenReader } from '../../services/live/screenReaderFocus';
+import { unseen } from '../live/unseen';
+import { Text } from '../ui';
+import { revealSummary } from './revealWords';
+
+/** What a screen reader says before the two buttons. */
+export function RevealSummary({ reveal }: { reveal: Shown<'reveal'> }): ReactNode {
+  const summary = useRef<View>(null);
+  useEffect(() => focusForScreenReader(summary.current), []);
+  return (
+    <View ref={summary} accessible role="alert" style={unseen}>
+      <Text>{revealSummary(reveal.profile)}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import { useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { showToast } from '../components/ui';
+import { useWindowTop } from '../components/ui/useWindowTop';
+import { useLive, useLiveCovers } from '../hooks/live/useLive';
+import { useScreenGuards } from '../hooks/live/useScreenGuards';
+import { BlindDateScreen } from '../screens/live/BlindDateScreen';
+import { EndedScreen } from '../screens/live/EndedScreen';
+import { MatchedScreen } from '../screens/live/MatchedScreen';
+import { ReportingScreen } from '../screens/live/ReportingScreen';
+import { RevealScreen } from '../screens/live/RevealScreen';
+import { WaitingScreen } from '../screens/live/WaitingScreen';
+import { AudioRoomScreen } from '../screens/rooms/AudioRoomScreen';
+import { live, runLiveClient } from '../services/live/liveClient';
+import { callIn, type LiveView } from '../services/live/liveView';
+import { colors } from '../theme';
+
+function screenFor({ state, reporting }: Pick<LiveView, 'state' | 'reporting'>): ReactNode {
+  if (reporting) return <ReportingScreen dateId={reporting} />;
+  switch (state?.phase) {
+    case 'queued':
+      return <WaitingScreen queued={state} />;
+    case 'onDate':
+      return <BlindDateScreen key={state.dateId} date={state} />;
+    case 'wrapping':
+    case 'ended':
+      return <EndedScreen key={state.dateId} over={state} />;
+    case 'reveal':
+      return <RevealScreen key={state.dateId} reveal={state} />;
+    case 'matched':
+      return <MatchedScreen key={state.dateId} matched={state} />;
+    case 'inRoom':
+      return <AudioRoomScreen key={state.roomId} />;
+    default:
+      return null;
+  }
+}
+
+function LiveScreens(): ReactNode {
+  const state = useLive((view) => view.state);
+  const reporting = useLive((view) => view.reporting);
+  const { top, measure } = useWindowTop();
+
+  useScreenGuards(() => {
+    if (reporting) live.closeReportUnsent();
+    else if (state?.phase === 'queued') live.takeBreak();
+    else if (callIn(state)) showToast('To end the call, tap Leave.');
+  });
+
+  // Leave rides above the keyboard while a report is being typed.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={top}
+      onLayout={measure}
+      style={styles.layer}
+    >
+      {screenFor({ state, reporting })}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The live screens follow the live state and are not routes, so no gesture can hide an open microphone. */
+export function LiveLayer(): ReactNode {
+  useEffect(runLiveClient, []);
+  return useLiveCovers() && <LiveScreens />;
+}
+
+const styles = StyleSheet.create({ layer: { ...StyleSheet.absoluteFill, backgroundColor: colors.dark } });
