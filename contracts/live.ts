@@ -103,6 +103,8 @@ export interface HappyHour {
   startsAt: IsoTime;
   /** Null where Happy Hour is held open all the time. */
   endsAt: IsoTime | null;
+  /** The first start that is still to come, for a reminder. Null where Happy Hour never closes. */
+  nextStartsAt: IsoTime | null;
   serverNow: IsoTime;
 }
 

@@ -46,12 +46,13 @@ export class Dispatcher {
   }
 
   async answer(socket: Socket, connection: Connection, event: unknown, input: unknown): Promise<Ack> {
+    if (!isClientEvent(event))
+      return { ok: false, error: { code: 'unknown_event', message: 'There is no such event.' } };
     const answered = new AbortController();
     const tooSlow = sleep(ANSWER_WITHIN_MS, undefined, { signal: answered.signal }).then(() => {
       throw TOO_SLOW;
     });
     try {
-      if (!isClientEvent(event)) throw new Refusal(400, 'unknown_event', 'There is no such event.');
       const result = await Promise.race([this.run(socket, connection, event, input), tooSlow]);
       return { ok: true, ...result };
     } catch (err) {

@@ -105,8 +105,11 @@ export class Sockets {
       });
     };
     void socket.join([userId, sessionRoom(connection.sessionId)]);
-    this.publisher.add(socket, connection);
-    inTurn(() => insist(live.stopped, () => holdSeat(live, connection, 'keep')));
+    inTurn(async () => {
+      await insist(live.stopped, () => holdSeat(live, connection, 'keep'));
+      // Not sooner, so that the first state already knows that this device is back.
+      if (socket.connected) this.publisher.add(socket, connection);
+    });
 
     socket.onAny((event: unknown, ...args: unknown[]) => {
       const ack = typeof args.at(-1) === 'function' ? (args.pop() as (answer: unknown) => void) : undefined;

@@ -15,18 +15,21 @@ async function regionOf(ctx: Context, userId: string): Promise<string> {
   return regions.memo(zone ?? 'UTC');
 }
 
-async function windowFor(ctx: Context, region: string): Promise<Window> {
+async function windowFor(ctx: Context, region: string, at = ctx.clock.now()): Promise<Window> {
   if (ctx.settings.happyHourAlwaysOpen) return ALWAYS;
-  return windowAt(await scheduleFor(region), region, ctx.clock.now());
+  return windowAt(await scheduleFor(region), region, at);
 }
 
 export async function happyHourFor(ctx: Context, userId: string): Promise<HappyHour> {
-  const { startsAt, endsAt } = await windowFor(ctx, await regionOf(ctx, userId));
+  const region = await regionOf(ctx, userId);
   const now = ctx.clock.now();
+  const { startsAt, endsAt } = await windowFor(ctx, region, now);
+  const next = endsAt && (now < startsAt ? startsAt : (await windowFor(ctx, region, endsAt)).startsAt);
   return {
     open: startsAt <= now,
     startsAt: startsAt.toISOString(),
     endsAt: endsAt?.toISOString() ?? null,
+    nextStartsAt: next?.toISOString() ?? null,
     serverNow: now.toISOString(),
   };
 }
