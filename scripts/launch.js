@@ -11,7 +11,8 @@ function installIfStale() {
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === lock) return;
   console.log('Installing dependencies (about a minute the first time)…');
   // `npm install` keeps what is already there, where `npm ci` would start again.
-  const install = existsSync(STAMP) || existsSync('node_modules/.package-lock.json') ? 'install --no-save' : 'ci';
+  const install =
+    existsSync(STAMP) || existsSync('node_modules/.package-lock.json') ? 'install --no-save' : 'ci';
   const command = `npm ${install} --include=dev --ignore-scripts --loglevel=error`;
   if (spawnSync(command, { stdio: 'inherit', shell: true }).status !== 0) {
     fail('The dependencies could not be installed. The cause is above.');

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { countTests, summary } from './tally.ts';
 
-const jest = (passed, failed) => JSON.stringify({ numPassedTests: passed, numFailedTests: failed, numPendingTests: 0 });
+const jest = (passed, failed) =>
+  JSON.stringify({ numPassedTests: passed, numFailedTests: failed, numPendingTests: 0 });
 
 test('a runner that crashes or runs nothing is a failure', () => {
   expect(countTests(undefined, false).failed).toBe(1);

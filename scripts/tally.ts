@@ -21,7 +21,9 @@ function countsIn(report: Report): Counts {
 
 /** A runner that crashed, or ran nothing, counts as one failure even though no test failed. */
 export function countTests(reportJson: string | undefined, exitedCleanly: boolean): Counts {
-  const counts = reportJson ? countsIn(JSON.parse(reportJson) as Report) : { passed: 0, failed: 0, skipped: 0 };
+  const counts = reportJson
+    ? countsIn(JSON.parse(reportJson) as Report)
+    : { passed: 0, failed: 0, skipped: 0 };
   return exitedCleanly && counts.passed > 0 ? counts : { ...counts, failed: Math.max(counts.failed, 1) };
 }
 

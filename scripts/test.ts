@@ -20,9 +20,18 @@ const reports = mkdtempSync(join(tmpdir(), 'audio-dating-reports-'));
 const reportOf = (name: string): string => join(reports, `${name}.json`);
 process.once('exit', () => rmSync(reports, { recursive: true, force: true }));
 
-const tsc = (project: string): Step => ({ name: 'types', command: tool('typescript', ['-p', project], 'tsc') });
+const tsc = (project: string): Step => ({
+  name: 'types',
+  command: tool('typescript', ['-p', project], 'tsc'),
+});
 const vitest = (name: string): Command =>
-  tool('vitest', ['run', `--project=${name}`, '--reporter=default', '--reporter=json', `--outputFile.json=${reportOf(name)}`]);
+  tool('vitest', [
+    'run',
+    `--project=${name}`,
+    '--reporter=default',
+    '--reporter=json',
+    `--outputFile.json=${reportOf(name)}`,
+  ]);
 const PACKAGES = ['contracts', 'backend', 'frontend', 'admin-panel', 'scripts', 'bench', 'e2e'];
 
 /** These run side by side, and print only when they fail. */
@@ -38,7 +47,11 @@ const CHECKS: Step[] = [
 /** These run one at a time, since tests of live audio suffer on a busy machine. */
 const SUITES: Step[] = [
   { name: 'server', command: vitest('server'), prepare: buildApps },
-  { name: 'app', command: tool('jest', ['--ci', '--json', `--outputFile=${reportOf('app')}`]), cwd: 'frontend' },
+  {
+    name: 'app',
+    command: tool('jest', ['--ci', '--json', `--outputFile=${reportOf('app')}`]),
+    cwd: 'frontend',
+  },
   { name: 'native', command: vitest('native') },
   {
     name: 'browser',
@@ -52,7 +65,9 @@ const secondsSince = (start: number): string => `${Math.round((performance.now()
 async function check({ name, command }: Step): Promise<Tally> {
   const start = performance.now();
   const { ok, output } = await run(command);
-  console.log(`${ok ? 'ok' : `${output}\nFAILED`}  ${name}: ${command.slice(2).join(' ')} (${secondsSince(start)})`);
+  console.log(
+    `${ok ? 'ok' : `${output}\nFAILED`}  ${name}: ${command.slice(2).join(' ')} (${secondsSince(start)})`,
+  );
   return { name, passed: 0, failed: ok ? 0 : 1, skipped: 0 };
 }
 

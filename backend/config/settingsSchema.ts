@@ -40,13 +40,12 @@ const text = Joi.string().trim().empty('');
 const port = Joi.number().port().empty('');
 const seconds = Joi.number().integer().min(1).max(3600).empty('');
 const email = text.email({ tlds: false });
-const origin = text
-  .uri({ scheme: ['http', 'https'] })
-  .custom((value: string, { message }) =>
-    new URL(value).pathname === '/'
-      ? new URL(value).origin
-      : message({ custom: '{#label} must have no path' }),
-  );
+const address = text.uri({ scheme: ['http', 'https'] });
+const origin = address.custom((value: string, { message }) =>
+  URL.parse(value)?.pathname === '/'
+    ? new URL(value).origin
+    : message({ custom: '{#label} must have no path' }),
+);
 const timeZone = text.custom((value: string, { message }) =>
   IANAZone.isValidZone(value)
     ? value
@@ -63,7 +62,10 @@ export const variablesSchema = Joi.object<Variables, true>({
   DATA_DIR: text.default('.data'),
   PUBLIC_URL: origin.when('NODE_ENV', inProduction),
   PEER_URL: origin,
-  TRUST_PROXY: text,
+  TRUST_PROXY: text.pattern(
+    /^((loopback|linklocal|uniquelocal|[\da-f.:/]+)([\s,]+|$))+$/i,
+    'a number of proxies, or their addresses',
+  ),
   MONGODB_URI: text.pattern(/^mongodb(\+srv)?:\/\/./, 'a mongodb:// address'),
   MEDIA_PORT: port,
   MEDIA_PUBLIC_ADDRESS: text.pattern(/^\S+:\d{1,5}$/, 'host:port'),
@@ -79,7 +81,7 @@ export const variablesSchema = Joi.object<Variables, true>({
     .messages({ 'string.email': '{#label} must be email addresses, separated by commas' })
     .when('NODE_ENV', inProduction),
   S3_BUCKET: text,
-  S3_ENDPOINT: text.uri({ scheme: ['http', 'https'] }),
+  S3_ENDPOINT: address,
   S3_REGION: text.default('us-east-1'),
   S3_ACCESS_KEY_ID: text.when('S3_BUCKET', withBucket),
   S3_SECRET_ACCESS_KEY: text.when('S3_BUCKET', withBucket),
@@ -105,6 +107,7 @@ export function readVariables(env: NodeJS.ProcessEnv): Variables {
       messages: {
         'any.required': '{#label} is missing',
         'object.with': '{#main} needs {#peer}',
+        'string.uriCustomScheme': '{#label} must be an http:// or https:// address',
         'string.pattern.name': '{#label} must be {#name}',
       },
     },

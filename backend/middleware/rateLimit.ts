@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
 import type { Request } from 'express';
+import ipaddr from 'ipaddr.js';
 import type { Context } from '../services/context.ts';
 import { spend, type Allowance } from '../services/rateLimits.ts';
 
@@ -19,6 +20,12 @@ export const RATE_LIMITS = {
 
 export type RateLimitName = keyof typeof RATE_LIMITS;
 
+/** One household holds a whole IPv6 /64, so that counts as one address. */
+function networkOf({ ip = '' }: Request): string {
+  if (!ipaddr.isValid(ip)) return ip;
+  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
+}
+
 export async function enforceLimit(
   ctx: Context,
   name: RateLimitName,
@@ -32,5 +39,5 @@ export async function enforceLimit(
 
   if (member && userId) await spend(key(userId), member);
   // Where only this machine can connect, an address tells nobody apart.
-  if (address && !ctx.settings.loopbackOnly) await spend(key(req.ip ?? ''), address);
+  if (address && !ctx.settings.loopbackOnly) await spend(key(networkOf(req)), address);
 }

@@ -1,0 +1,78 @@
+import { once } from 'node:events';
+import { cp, readFile, rm } from 'node:fs/promises';
+import { createServer } from 'node:net';
+import { join } from 'node:path';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { isRunning } from '../../config/programs.ts';
+import { HeadlessMember } from '../../headless/HeadlessMember.ts';
+import { startServerProcess } from '../support/serverProcess.ts';
+import { tempDir } from '../support/testEnv.ts';
+
+let server;
+let member;
+beforeAll(async () => {
+  server = await startServerProcess({ MONGODB_URI: undefined });
+  member = await HeadlessMember.create(server.url, { firstName: 'Zoë', connect: false });
+});
+afterAll(() => server.stop());
+
+const mongod = async () =>
+  JSON.parse(await readFile(join(server.env.DATA_DIR, 'mongo', 'launch.json'), 'utf8'));
+const nameAt = async (url) => (await new HeadlessMember(url, member.token).me()).profile.firstName;
+
+test('a second copy on the same data is refused, and leaves the first running', async () => {
+  await expect(startServerProcess({ MONGODB_URI: undefined, DATA_DIR: server.env.DATA_DIR })).rejects.toThrow(
+    /Another copy \(process \d+\) is using .* set another DATA_DIR\.\n$/,
+  );
+  expect(await nameAt(server.url)).toBe('Zoë');
+});
+
+test('after kill -9 the next start takes over the database that was left running', async () => {
+  const before = await mongod();
+  await server.restart('SIGKILL');
+  expect((await mongod()).pid).toBe(before.pid);
+  expect(await nameAt(server.url)).toBe('Zoë');
+});
+
+test('a database that stops answering gives a clear error, and the server recovers by itself', async () => {
+  const { pid } = await mongod();
+  process.kill(pid, 'SIGSTOP');
+  try {
+    const [me, health] = await Promise.all([member.call('GET', '/me'), member.call('GET', '/health')]);
+    expect([me.status, me.body.error.code, health.status]).toEqual([503, 'unavailable', 503]);
+  } finally {
+    process.kill(pid, 'SIGCONT');
+  }
+  await expect.poll(async () => (await member.call('GET', '/me')).status).toBe(200);
+});
+
+test('what was saved survives a crash of the database, even if its port is then taken', async () => {
+  await member.ok('PATCH', '/me/profile', { firstName: 'Zoé' });
+  const { pid, port } = await mongod();
+  process.kill(pid, 'SIGKILL');
+  await server.kill();
+  await expect.poll(() => isRunning(pid)).toBe(false);
+  const squatter = createServer((socket) => socket.destroy()).listen(port, '127.0.0.1');
+  await once(squatter, 'listening');
+  onTestFinished(() => void squatter.close());
+
+  await server.start();
+  expect(await nameAt(server.url)).toBe('Zoé');
+});
+
+test('Ctrl-C stops the database too, and a copy of DATA_DIR then restores members, sessions and media', async () => {
+  const { profile } = await member.me();
+  expect(await server.kill('SIGINT')).toBe(0);
+  expect(isRunning((await mongod()).pid)).toBe(false);
+
+  const backup = await tempDir();
+  onTestFinished(() => rm(backup, { recursive: true, force: true }));
+  await cp(server.env.DATA_DIR, backup, { recursive: true });
+  await rm(server.env.DATA_DIR, { recursive: true });
+  await server.start({ DATA_DIR: backup });
+
+  expect(await nameAt(server.url)).toBe(profile.firstName);
+  const { url } = await member.ok('GET', `/media/${profile.photoKeys[0]}/url`);
+  expect((await fetch(url)).headers.get('content-type')).toBe('image/jpeg');
+  await server.kill('SIGINT');
+});
