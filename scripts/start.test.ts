@@ -1,12 +1,16 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { expect, onTestFinished, test } from 'vitest';
+import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { ROOT_DIR } from '../backend/config/paths.ts';
 import { freePort } from '../backend/config/ports.ts';
 import { isolatedEnv } from '../backend/test/support/testEnv.ts';
-import { buildApps } from './builds.ts';
 import { run } from './run.ts';
+
+beforeAll(async () => {
+  const { ok, output } = await run([process.execPath, 'scripts/launch.js', 'scripts/build.ts']);
+  if (!ok) throw new Error(output);
+}, 600_000);
 
 async function settings(more = {}) {
   const { env, remove } = await isolatedEnv({ PORT: String(await freePort()), LOG_LEVEL: 'info', ...more });
@@ -37,24 +41,17 @@ test.each(['18.20.4', '20.9.0'])('Node %s gets one sentence', async (version) =>
   });
 });
 
-test(
-  'npm start prints its address, and leaves nothing behind when npm is killed',
-  { timeout: 600_000 },
-  async () => {
-    await buildApps();
-    const env = await settings();
-    const npm = spawn('npm', ['start'], { cwd: ROOT_DIR, env: { ...process.env, ...env } });
-    onTestFinished(() => void npm.kill());
-    let output = '';
-    for (const stream of [npm.stdout, npm.stderr]) stream.on('data', (chunk) => (output += chunk));
-    await expect
-      .poll(() => output, { timeout: 60_000 })
-      .toContain(`running at http://localhost:${env.PORT}\n`);
-    expect(output).not.toMatch(/Installing|Building/);
+test('npm start prints its address, and leaves nothing behind when npm is killed', async () => {
+  const env = await settings();
+  const npm = spawn('npm', ['start'], { cwd: ROOT_DIR, env: { ...process.env, ...env } });
+  onTestFinished(() => void npm.kill());
+  let output = '';
+  for (const stream of [npm.stdout, npm.stderr]) stream.on('data', (chunk) => (output += chunk));
+  await expect.poll(() => output, { timeout: 60_000 }).toContain(`running at http://localhost:${env.PORT}\n`);
+  expect(output).not.toMatch(/Installing|Building/);
 
-    npm.kill('SIGKILL');
-    // The pipe closes only when every process that shares it has ended.
-    await once(npm, 'close');
-    expect(output).toMatch(/Stopped\n$/);
-  },
-);
+  npm.kill('SIGKILL');
+  // The pipe closes only when every process that shares it has ended.
+  await once(npm, 'close');
+  expect(output).toMatch(/Stopped\n$/);
+});

@@ -85,9 +85,13 @@ async function launch(
     replSet: REPLICA_SET,
     // The operation log holds old versions of documents, deleted ones too, so it is kept small.
     oplogSize: 64,
-    setParameter: 'diagnosticDataCollectionEnabled=false',
   };
-  const args = Object.entries(options).map(([name, value]) => `--${name}=${value}`);
+  const args = [
+    ...Object.entries(options).map(([name, value]) => `--${name}=${value}`),
+    '--setParameter=diagnosticDataCollectionEnabled=false',
+    // By default it waits 15 s for clients to move to other members, and there are none.
+    '--setParameter=shutdownTimeoutMillisForSignaledShutdown=0',
+  ];
   const noSocketFile = process.platform === 'win32' ? [] : ['--nounixsocket'];
   // Detached, so that Ctrl-C reaches only the server, which stops the database last.
   const child = spawn(binary, [...args, ...noSocketFile, '--logappend', '--quiet'], {

@@ -31,6 +31,9 @@ export async function startTestServer(overrides: Env = {}) {
     get ctx() {
       return server.ctx;
     },
+    get forwarder() {
+      return server.forwarder;
+    },
     clock,
     /** Everything that the server has logged, as JSON lines. */
     logLines,
