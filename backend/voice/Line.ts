@@ -41,12 +41,7 @@ export class Line {
     this.types = { opus: offer.opus, red: offer.red };
     this.incoming = new IncomingStream(id, owner.emit);
     this.connection = new AudioConnection(
-      {
-        bindAddress: port.address,
-        enableIceUdpMux: true,
-        portRangeBegin: port.port,
-        portRangeEnd: port.port,
-      },
+      port.bindingFor(offerSdp),
       { mid: offer.mid, opus: offer.opus, ssrc },
       {
         onOpen: () => this.opened(),
