@@ -4,6 +4,10 @@ import type { ReactNode } from 'react';
 import { MemberLayers } from '../components/app/MemberLayers';
 import type { Stage } from '../hooks/useStage';
 import { RestrictedScreen } from '../screens/account/RestrictedScreen';
+import { AgeRefusedScreen } from '../screens/onboarding/AgeRefusedScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { CodeScreen } from '../screens/signIn/CodeScreen';
+import { WelcomeScreen } from '../screens/signIn/WelcomeScreen';
 import { colors } from '../theme';
 import { accountScreens } from './accountScreens';
 import { linkingFor } from './linking';
@@ -15,14 +19,14 @@ import type { ScreenTable } from './screenTable';
 import { socialScreens } from './socialScreens';
 import { TabsNavigator } from './TabsNavigator';
 
-const { Legal } = accountScreens;
+const { DeleteAccount, Legal } = accountScreens;
 
 /** The screens that exist at each stage. The first is where the stage opens. */
 const SCREENS: Record<Stage, Partial<ScreenTable<RootParamList>>> = {
-  signedOut: { Legal },
-  ageRefused: { Legal },
+  signedOut: { Welcome: WelcomeScreen, Code: CodeScreen, Legal },
+  ageRefused: { AgeRefused: AgeRefusedScreen, DeleteAccount, Legal },
   restricted: { Restricted: RestrictedScreen, ...accountScreens },
-  onboarding: { Legal },
+  onboarding: { Onboarding: OnboardingScreen, Legal },
   member: { Tabs: TabsNavigator, ...accountScreens, ...profileScreens, ...safetyScreens, ...socialScreens },
 };
 

@@ -6,6 +6,10 @@ import { Screen, Text } from '../ui';
 /** The stepper's back button and progress, which every step draws above itself. */
 export const StepHeaderContext = createContext<ReactNode>(null);
 
+export interface StepProps {
+  onDone(): void;
+}
+
 interface StepLayoutProps {
   title: string;
   subtitle?: string;

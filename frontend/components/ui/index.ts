@@ -10,6 +10,7 @@ export { Header } from './Header';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { ListRow, SwitchRow } from './ListRow';
+export { Logo } from './Logo';
 export { ProgressBar } from './ProgressBar';
 export { Screen } from './Screen';
 export { Sheet } from './Sheet';

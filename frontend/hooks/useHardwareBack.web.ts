@@ -1,0 +1,3 @@
+import type * as Native from './useHardwareBack';
+
+export const useHardwareBack: typeof Native.useHardwareBack = () => {};
