@@ -10,7 +10,7 @@ export interface LegalText {
 
 /** What a deleted account leaves behind. The privacy page and the deletion screen both show it. */
 export const KEPT_AFTER_DELETION = [
-  'Text messages that you sent stay in the other person’s chat, from “Deleted user”.',
+  "Text messages that you sent stay in the other person's chat, from “Deleted user”.",
   `If someone reported you, moderators can see what was reported until they close the report, and for ${SAFETY.eraseWithinDays} days at most.`,
   'If there is a ban, suspension, age refusal, open report or block against you, or a report from a date, we keep it with a scrambled form of your email address. It applies again if you sign up with that address. Otherwise that scrambled form is erased after a day.',
 ];
@@ -29,8 +29,8 @@ export const LEGAL: Record<LegalPage, LegalText> = {
       {
         heading: 'How to behave',
         paragraphs: [
-          'No harassment, hate, threats or unwanted sexual talk. Never ask for money, and don’t advertise.',
-          'Don’t record a date or an audio room, and don’t share anyone’s profile or messages without their permission.',
+          "No harassment, hate, threats or unwanted sexual talk. Never ask for money, and don't advertise.",
+          "Don't record a date or an audio room, and don't share anyone's profile or messages without their permission.",
         ],
       },
       {
@@ -55,7 +55,7 @@ export const LEGAL: Record<LegalPage, LegalText> = {
       {
         heading: 'Leaving',
         paragraphs: [
-          'You can delete your account at any time. We can’t promise a match, or that the app is always available.',
+          "You can delete your account at any time. We can't promise a match, or that the app is always available.",
         ],
       },
     ],
@@ -68,7 +68,7 @@ export const LEGAL: Record<LegalPage, LegalText> = {
         heading: 'What we keep',
         paragraphs: [
           'Your email address, birth date and passkeys. Your profile, preferences, photos and voice intro. Your likes, matches, messages, blocks and reports, and when you had dates and audio rooms.',
-          'Your location is your city’s centre, never your phone’s position.',
+          "Your location is your city's centre, never your phone's position.",
         ],
       },
       {

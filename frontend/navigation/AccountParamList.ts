@@ -1,7 +1,9 @@
+import type { LegalPage } from '@audio-dating/contracts/legal';
+
 export type AccountParamList = {
   Verification: undefined;
   Passkeys: undefined;
   YourData: undefined;
   DeleteAccount: undefined;
-  Legal: { page: 'terms' | 'privacy' };
+  Legal: { page: LegalPage };
 };

@@ -1,5 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAcceptTerms } from '../../hooks/account/useAccountActions';
+import { space } from '../../theme';
+import { StepLayout } from '../onboarding/StepLayout';
+import { Button, FieldError, ListRow, Text } from '../ui';
+import { PointList, type Point } from './PointList';
 
-export function TermsStep(props: { onDone(): void }): ReactNode {
-  return null; /* SEAM accounts */
+const IN_SHORT: Point[] = [
+  { icon: 'person-outline', text: 'Be yourself: your own name, age, photos and voice.' },
+  { icon: 'heart-outline', text: 'Be kind, and never ask for money.' },
+  {
+    icon: 'lock-closed-outline',
+    text: 'Your data is never sold. It is used only to help you find a relationship.',
+  },
+];
+
+export function TermsStep({ onDone }: { onDone(): void }): ReactNode {
+  const navigation = useNavigation();
+  const accepting = useAcceptTerms(onDone);
+  return (
+    <StepLayout
+      title="Our house rules"
+      footer={
+        <>
+          <FieldError message={accepting.error?.message} />
+          <Text variant="caption" color="secondary" align="center">
+            You accept the terms and privacy page by agreeing.
+          </Text>
+          <Button
+            label="I agree"
+            variant="gradient"
+            busy={accepting.isPending}
+            onPress={() => accepting.mutate()}
+          />
+        </>
+      }
+    >
+      <PointList points={IN_SHORT} />
+      <View style={styles.pages}>
+        <ListRow label="Read the terms" onPress={() => navigation.navigate('Legal', { page: 'terms' })} />
+        <ListRow
+          label="Read the privacy page"
+          onPress={() => navigation.navigate('Legal', { page: 'privacy' })}
+        />
+      </View>
+    </StepLayout>
+  );
 }
+
+const styles = StyleSheet.create({ pages: { gap: space.sm, marginTop: space.sm } });

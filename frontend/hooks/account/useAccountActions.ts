@@ -7,8 +7,11 @@ import { signOut } from '../../services/session';
 
 type Action = UseMutationResult<void, Error, void>;
 
-export function useAcceptTerms(): Action {
-  return useMutation({ mutationFn: async () => setMe((await http.put<Me>('/me/terms')).data) });
+export function useAcceptTerms(onAccepted: () => void): Action {
+  return useMutation({
+    mutationFn: async () => setMe((await http.put<Me>('/me/terms')).data),
+    onSuccess: () => onAccepted(),
+  });
 }
 
 export function useDataDownload(): Action {

@@ -37,7 +37,7 @@ export function findFault(poses: Pose[], frames: number[][]): string | null {
     const [yaw, ...others] = frames[index] ?? [];
     const photo = `photo ${index + 1}`;
     if (yaw === undefined)
-      return `We couldn't see your face in ${photo}. Face the light and stay inside the oval.`;
+      return `We couldn't see your face in ${photo}. Face the light and stay inside the frame.`;
     if (others.length > 0) return `There was more than one face in ${photo}. Try again on your own.`;
     if (!holds(pose, yaw))
       return `We couldn't see you ${ASKED[pose]} in ${photo}. Hold each pose until the photo is taken.`;

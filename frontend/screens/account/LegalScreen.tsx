@@ -1,0 +1,33 @@
+import { LEGAL } from '@audio-dating/contracts/legal';
+import type { RouteProp } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { TextSection } from '../../components/account/TextSection';
+import { Banner, Screen, Text } from '../../components/ui';
+import { useAuthOptions } from '../../hooks/useAuthOptions';
+import type { AccountParamList } from '../../navigation/AccountParamList';
+
+export function LegalScreen({ route }: { route: RouteProp<AccountParamList, 'Legal'> }): ReactNode {
+  // The page's name can come from a typed address.
+  const { title, summary, sections } = route.params?.page === 'terms' ? LEGAL.terms : LEGAL.privacy;
+  const options = useAuthOptions();
+  return (
+    <Screen title={title}>
+      <Text variant="heading" color="primary">
+        {summary}
+      </Text>
+      {sections.map((section) => (
+        <TextSection key={section.heading} {...section} />
+      ))}
+      {options.data && (
+        <TextSection heading="Contact" paragraphs={[`Write to ${options.data.contactEmail}.`]} />
+      )}
+      {options.isLoadingError && (
+        <Banner
+          tone="neutral"
+          message="Our contact address didn't load."
+          action={{ label: 'Try again', onPress: () => void options.refetch() }}
+        />
+      )}
+    </Screen>
+  );
+}

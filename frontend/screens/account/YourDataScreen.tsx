@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { PointList, type Point } from '../../components/account/PointList';
+import { Banner, Button, Screen, Text } from '../../components/ui';
+import { useDataDownload } from '../../hooks/account/useAccountActions';
+
+const CONTENTS: Point[] = [
+  { icon: 'person-outline', text: 'Your account, profile and preferences' },
+  { icon: 'images-outline', text: 'Your photos, voice intro and voice messages' },
+  { icon: 'chatbubbles-outline', text: 'Your dates, likes, matches and the messages you sent' },
+  { icon: 'shield-outline', text: 'Your blocks and the reports you made' },
+];
+
+export function YourDataScreen(): ReactNode {
+  const download = useDataDownload();
+  return (
+    <Screen
+      title="Your data"
+      footer={
+        <>
+          {download.error && <Banner tone="error" message={download.error.message} />}
+          <Button
+            label="Download my data"
+            icon="download-outline"
+            busy={download.isPending}
+            onPress={() => download.mutate()}
+          />
+        </>
+      }
+    >
+      <Text level={2} variant="heading">
+        One zip file, with
+      </Text>
+      <PointList points={CONTENTS} />
+      <Text color="secondary">
+        It leaves out other people's messages and choices, and who your blind dates were with.
+      </Text>
+    </Screen>
+  );
+}
