@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { MemberLayers } from '../components/app/MemberLayers';
 import type { Stage } from '../hooks/useStage';
 import { RestrictedScreen } from '../screens/account/RestrictedScreen';
 import { AgeRefusedScreen } from '../screens/onboarding/AgeRefusedScreen';
@@ -11,6 +10,7 @@ import { WelcomeScreen } from '../screens/signIn/WelcomeScreen';
 import { colors } from '../theme';
 import { accountScreens } from './accountScreens';
 import { linkingFor } from './linking';
+import { MemberLayers } from './MemberLayers';
 import { navigationRef } from './navigationRef';
 import { profileScreens } from './profileScreens';
 import type { RootParamList } from './RootParamList';

@@ -65,3 +65,5 @@ jest.mock('react-native-background-actions', () => ({
   start: jest.fn(async () => {}),
   stop: jest.fn(async () => {}),
 }));
+jest.mock('react-native-passkeys', () => ({ isSupported: () => true }));
+jest.mock('react-native-webrtc', () => ({}));

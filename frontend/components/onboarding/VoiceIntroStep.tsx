@@ -1,8 +1,7 @@
 import { VOICE } from '@audio-dating/contracts/limits';
 import { useState, type ReactNode } from 'react';
-import { useUpdateProfile } from '../../hooks/profile/useUpdateProfile';
+import { useSaveVoiceIntro } from '../../hooks/profile/useSaveVoiceIntro';
 import { useMe } from '../../hooks/useMe';
-import { uploadMedia } from '../../services/uploads';
 import { VoicePlayer } from '../media/VoicePlayer';
 import { VoiceRecorder, type Recording } from '../media/VoiceRecorder';
 import { Banner, Button, Card } from '../ui';
@@ -10,12 +9,12 @@ import { StepLayout, type StepProps } from './StepLayout';
 
 export function VoiceIntroStep({ onDone }: StepProps): ReactNode {
   const { profile } = useMe();
-  const update = useUpdateProfile();
+  const saveIntro = useSaveVoiceIntro();
   const [recording, setRecording] = useState(!profile?.voiceIntroKey);
   const [hasTake, setHasTake] = useState(false);
 
   async function save({ file }: Recording): Promise<void> {
-    await update.mutateAsync({ voiceIntroKey: await uploadMedia('voiceIntro', file) });
+    await saveIntro(file);
     onDone();
   }
 

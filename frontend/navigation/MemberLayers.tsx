@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ChatLayer } from '../chat/ChatLayer';
-import { LiveLayer } from '../live/LiveLayer';
-import { SafetyLayer } from '../safety/SafetyLayer';
+import { ChatLayer } from '../components/chat/ChatLayer';
+import { SafetyLayer } from '../components/safety/SafetyLayer';
+import { useLiveCovers } from '../hooks/live/useLive';
+import { LiveLayer } from './LiveLayer';
 
 /** The pages, and above them what can reach a member on any page: messages, notices and live calls. */
 export function MemberLayers({ active, children }: { active: boolean; children: ReactNode }): ReactNode {
-  const covered = false as boolean;
+  const covered = useLiveCovers();
   // `inert` keeps a browser's keyboard out of the covered pages. A phone ignores it.
   const hidden = active && covered && { 'aria-hidden': true, inert: true };
   return (
@@ -17,8 +18,8 @@ export function MemberLayers({ active, children }: { active: boolean; children: 
       {active && (
         <>
           <ChatLayer />
-          <SafetyLayer />
           <LiveLayer />
+          <SafetyLayer />
         </>
       )}
     </>

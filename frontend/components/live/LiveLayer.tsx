@@ -1,1 +1,0 @@
-export { LiveLayer } from '../../navigation/LiveLayer';
