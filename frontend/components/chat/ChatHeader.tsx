@@ -40,14 +40,7 @@ export function ChatHeader({ match, onMore }: { match: MatchSummary; onMore(): v
           >
             {who}
           </Tappable>
-          <IconButton
-            icon="call"
-            label="Start an audio room"
-            variant="primary"
-            busy={room.joining}
-            disabled={!room.possible}
-            onPress={room.join}
-          />
+          <IconButton icon="call" label="Start an audio room" variant="primary" {...room} />
         </>
       ) : (
         <View style={styles.who}>{who}</View>

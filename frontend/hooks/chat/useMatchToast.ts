@@ -1,0 +1,55 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { hideToast, showToast } from '../../components/ui';
+import { matchQuery } from '../../services/chat/chatCache';
+import { live } from '../../services/live/liveClient';
+import type { LiveView } from '../../services/live/liveView';
+import { queryClient } from '../../services/queryClient';
+import { useLive } from '../live/useLive';
+import { useServerEvent } from '../useServerEvent';
+
+const isFree = ({ state, reporting }: LiveView): boolean =>
+  !reporting && (!state || state.phase === 'idle' || state.phase === 'queued');
+
+/** Announces each new match with a toast that offers the recorder, once the member is not busy with someone. */
+export function useMatchToast(openRecorder: (matchId: string) => void): void {
+  const free = useLive(isFree);
+  const queued = useLive(({ state }) => state?.phase === 'queued');
+  const onScreen = useLive(({ state }) => (state?.phase === 'matched' ? state.matchId : null));
+  const waiting = useRef<string[]>([]);
+  /** Those that Reveal has announced on a screen of its own. */
+  const celebrated = useRef(new Set<string>());
+  const showing = useRef(false);
+  const now = useRef({ free, queued });
+
+  async function announce(): Promise<void> {
+    const matchId = waiting.current.findLast((id) => !celebrated.current.has(id));
+    if (!matchId || !now.current.free) return;
+    const match = await queryClient.fetchQuery(matchQuery(matchId)).catch(() => null);
+    if (!now.current.free || celebrated.current.has(matchId)) return;
+    waiting.current = [];
+    if (!match) return;
+    showing.current = true;
+    showToast(`It's a match with ${match.partner.firstName}!`, {
+      label: 'Record a message',
+      onPress() {
+        if (now.current.queued) live.takeBreak();
+        openRecorder(matchId);
+      },
+    });
+  }
+
+  useServerEvent('match:created', ({ matchId }) => {
+    waiting.current.push(matchId);
+    void announce();
+  });
+
+  const announceHeldBack = useEffectEvent(announce);
+  useEffect(() => {
+    now.current = { free, queued };
+    if (onScreen) celebrated.current.add(onScreen);
+    if (free) return void announceHeldBack();
+    // A name must not linger over a blind date, where it would pass for the partner's.
+    if (showing.current) hideToast();
+    showing.current = false;
+  }, [free, queued, onScreen]);
+}
