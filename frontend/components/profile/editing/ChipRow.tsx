@@ -15,6 +15,7 @@ export function ChipRow({ label, ...rest }: ChipRowProps): ReactNode {
     <ScrollView
       {...rest}
       horizontal
+      testID="chip-row"
       role="group"
       aria-label={label}
       showsHorizontalScrollIndicator={false}
