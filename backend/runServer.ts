@@ -3,7 +3,7 @@ import { freePort } from './config/ports.ts';
 import { loadSettings, type Settings } from './config/settings.ts';
 import { SetupError } from './config/setupError.ts';
 
-async function checkPort({ port, host }: Settings): Promise<void> {
+export async function checkPort({ port, host }: Settings): Promise<void> {
   await freePort(port, host).catch(({ code }: NodeJS.ErrnoException) => {
     throw new SetupError(
       code === 'EADDRINUSE'
@@ -13,7 +13,7 @@ async function checkPort({ port, host }: Settings): Promise<void> {
   });
 }
 
-function nextStopSignal(): Promise<void> {
+export function nextStopSignal(): Promise<void> {
   return new Promise((resolve) => {
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve());
   });
@@ -36,7 +36,9 @@ export async function runServer(prepare?: () => Promise<void>): Promise<void> {
   await stopAsked;
   if (settings.mode === 'production') {
     log.info('Taking no new dates, and waiting for the running ones to finish');
-    await server.drain();
+    await server
+      .drain()
+      .catch((err: unknown) => log.error({ err }, 'The running dates could not be awaited'));
   }
   await server.stop();
   log.info('Stopped');

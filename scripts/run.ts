@@ -1,4 +1,4 @@
-import { spawn, type SpawnOptions } from 'node:child_process';
+import { spawn, type ChildProcess, type SpawnOptions, type StdioOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
@@ -12,6 +12,8 @@ export interface Outcome {
   output: string;
 }
 
+export const TO_TERMINAL: StdioOptions = ['ignore', 'inherit', 'inherit'];
+
 const QUIET_TOOLS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /** The command of an installed package, run with this Node and no shell. */
@@ -22,13 +24,17 @@ export function tool(packageName: string, args: string[], binName = packageName)
   return [process.execPath, join(dirname(manifest), script ?? ''), ...args];
 }
 
-export async function run([program, ...args]: Command, options: SpawnOptions = {}): Promise<Outcome> {
-  const child = spawn(program, args, {
+export function launch([program, ...args]: Command, options: SpawnOptions): ChildProcess {
+  return spawn(program, args, {
     cwd: ROOT_DIR,
     stdio: ['ignore', 'pipe', 'pipe'],
     ...options,
     env: { ...process.env, ...QUIET_TOOLS, ...options.env },
   });
+}
+
+export async function run(command: Command, options: SpawnOptions = {}): Promise<Outcome> {
+  const child = launch(command, options);
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => (output += chunk));
   const [code] = await once(child, 'close');

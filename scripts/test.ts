@@ -6,7 +6,7 @@ import { ROOT_DIR } from '../backend/config/paths.ts';
 import { exitAfter, SetupError } from '../backend/config/setupError.ts';
 import { buildApps } from './builds.ts';
 import { ensureChromium } from './chromium.ts';
-import { run, tool, type Command } from './run.ts';
+import { run, TO_TERMINAL, tool, type Command } from './run.ts';
 import { countTests, summary, type Tally } from './tally.ts';
 
 interface Step {
@@ -77,7 +77,7 @@ async function suite({ name, command, cwd = '.', prepare }: Step): Promise<Tally
   const report = reportOf(name);
   const options = { cwd: join(ROOT_DIR, cwd), env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report } };
   const ok = await Promise.resolve(prepare?.())
-    .then(async () => (await run(command, { ...options, stdio: ['ignore', 'inherit', 'inherit'] })).ok)
+    .then(async () => (await run(command, { ...options, stdio: TO_TERMINAL })).ok)
     .catch((error: Error) => (console.error(error.message), false));
   console.log(`${ok ? 'ok' : 'FAILED'}  ${name} (${secondsSince(start)})`);
   return { name, ...countTests(existsSync(report) ? readFileSync(report, 'utf8') : undefined, ok) };

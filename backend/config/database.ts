@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import mongoose, { mongo } from 'mongoose';
 import type { Logger } from 'pino';
 import { migrations } from '../migrations/index.ts';
@@ -6,8 +5,6 @@ import { startLocalMongo } from './localMongo.ts';
 import { migrate } from './migrate.ts';
 import type { Settings } from './settings.ts';
 import { SetupError } from './setupError.ts';
-
-const LOCAL_DATABASE = 'audio-dating';
 
 /** Short waits, so that members hear promptly that the database is away, and recovery is noticed soon. */
 const CONNECTION: mongoose.ConnectOptions = {
@@ -22,17 +19,14 @@ const CONNECTION: mongoose.ConnectOptions = {
 /** Connects Mongoose (starting the local MongoDB if need be), migrates and builds indexes. Resolves to its closer. */
 export async function openDatabase(settings: Settings, log: Logger): Promise<() => Promise<void>> {
   const source = settings.mongodbUri
-    ? { uri: settings.mongodbUri, dbName: undefined, stop: undefined }
-    : {
-        ...(await startLocalMongo(join(settings.dataDir, 'mongo'), (progress) => log.info(progress))),
-        dbName: LOCAL_DATABASE,
-      };
+    ? { uri: settings.mongodbUri, stop: undefined }
+    : await startLocalMongo(settings.dataDir, (progress) => log.info(progress));
   const close = async (): Promise<void> => {
     await mongoose.disconnect();
     await source.stop?.();
   };
   try {
-    await connect(source.uri, source.dbName);
+    await connect(source.uri);
     await migrate(database(), migrations);
     await Promise.all(
       Object.values(mongoose.models).map(async (model) => {
@@ -47,8 +41,8 @@ export async function openDatabase(settings: Settings, log: Logger): Promise<() 
   return close;
 }
 
-async function connect(uri: string, dbName: string | undefined): Promise<void> {
-  await mongoose.connect(uri, { ...CONNECTION, dbName }).catch((error: Error) => {
+async function connect(uri: string): Promise<void> {
+  await mongoose.connect(uri, CONNECTION).catch((error: Error) => {
     throw new SetupError(`MongoDB cannot be reached (${error.message}): check MONGODB_URI.`);
   });
   const { setName, msg } = await database().admin().command({ hello: 1 });

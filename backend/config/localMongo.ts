@@ -9,7 +9,6 @@ import { isRunning } from './programs.ts';
 import { SetupError } from './setupError.ts';
 
 export interface LocalMongo {
-  /** Has no database name. */
   uri: string;
   pid: number;
   stop(): Promise<void>;
@@ -26,17 +25,19 @@ const REPLICA_SET = 'local';
 const START_LIMIT_MS = 120_000;
 const POLL_MS = 50;
 
+const mongoDir = (dataDir: string): string => join(dataDir, 'mongo');
 const launchFile = (dir: string): string => join(dir, 'launch.json');
-const uriOf = (port: number): string => `mongodb://127.0.0.1:${port}/?directConnection=true`;
+const uriOf = (port: number): string => `mongodb://127.0.0.1:${port}/audio-dating?directConnection=true`;
 
-/** Runs MongoDB on loopback as a one-member replica set, on the data kept in `dir`. */
-export async function startLocalMongo(dir: string, say: (progress: string) => void): Promise<LocalMongo> {
+/** Runs MongoDB on loopback as a one-member replica set, on the data kept under `dataDir`. */
+export async function startLocalMongo(dataDir: string, say: (progress: string) => void): Promise<LocalMongo> {
+  const dir = mongoDir(dataDir);
   await mkdir(join(dir, 'db'), { recursive: true, mode: 0o700 });
   const last = await lastLaunch(dir);
   const running = last && (await answers(last)) ? last : undefined;
   if (running && isRunning(running.ownerPid)) {
     throw new SetupError(
-      `Another copy (process ${running.ownerPid}) is using ${dir}: stop it, or set another DATA_DIR.`,
+      `Another copy (process ${running.ownerPid}) is using ${dataDir}: stop it, or set another DATA_DIR.`,
     );
   }
   const { port, pid } = running ?? (await launch(dir, last?.port, say));
@@ -51,9 +52,9 @@ export async function startLocalMongo(dir: string, say: (progress: string) => vo
   return { uri: uriOf(port), pid, stop };
 }
 
-/** Stops the `mongod` that a killed server left running on `dir`, if there is one. */
-export async function stopOrphanedMongo(dir: string): Promise<void> {
-  const last = await lastLaunch(dir);
+/** Stops the `mongod` that a killed server left running on `dataDir`, if there is one. */
+export async function stopOrphanedMongo(dataDir: string): Promise<void> {
+  const last = await lastLaunch(mongoDir(dataDir));
   if (last && !isRunning(last.ownerPid) && (await answers(last))) await terminate(last.pid);
 }
 

@@ -1,6 +1,6 @@
-import { createHmac } from 'node:crypto';
 import type { Request } from 'express';
 import ipaddr from 'ipaddr.js';
+import { keyedHash } from '../services/accounts/keyedHash.ts';
 import type { Context } from '../services/context.ts';
 import { spend, type Allowance } from '../services/rateLimits.ts';
 
@@ -34,8 +34,7 @@ export async function enforceLimit(
 ): Promise<void> {
   const { member, address }: { member?: Allowance; address?: Allowance } = RATE_LIMITS[name];
   // Keyed hashes, so that the counters hold no address and nothing of a deleted member.
-  const key = (who: string): string =>
-    createHmac('sha256', ctx.settings.tokenSecret).update(`limit:${name}:${who}`).digest('base64url');
+  const key = (who: string): string => keyedHash(ctx, 'limit', `${name}:${who}`);
 
   if (member && userId) await spend(key(userId), member);
   // Where only this machine can connect, an address tells nobody apart.

@@ -11,7 +11,7 @@ export const tempDir = () => mkdtemp(join(tmpdir(), 'audio-dating-'));
 
 /** A new database on the run's shared mongod. Outside a test run there is none, and a server starts its own. */
 export function newDatabaseUri() {
-  return process.env.TEST_MONGODB_URI?.replace('/?', `/test-${randomUUID()}?`);
+  return process.env.TEST_MONGODB_URI?.replace('/audio-dating?', `/test-${randomUUID()}?`);
 }
 
 /** The settings that production mode insists on. Nothing listens at the mail address. */
@@ -37,7 +37,7 @@ export async function isolatedEnv(overrides: Env) {
   };
 
   async function remove() {
-    await stopOrphanedMongo(join(dataDir, 'mongo'));
+    await stopOrphanedMongo(dataDir);
     await rm(dataDir, { recursive: true, force: true, maxRetries: 3 });
     if (!databaseUri) return;
     const client = new mongo.MongoClient(databaseUri);
