@@ -1,16 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import { moderatorOf } from '../../headless/HeadlessAccount.ts';
 import { BlindDate } from '../../models/BlindDate.ts';
-import { startTcpProxy } from '../support/networkProxy.ts';
-import { newDatabaseUri } from '../support/testEnv.ts';
-import { aFewRounds, expectNoAudio, outcome, useStage } from './stage.ts';
+import { aFewRounds, expectNoAudio, outcome, stallableDatabase, useStage } from './stage.ts';
 
 let database;
 const stage = useStage(async () => {
-  const uri = new URL(newDatabaseUri());
-  database = await startTcpProxy(Number(uri.port));
-  uri.port = String(database.port);
-  return { MONGODB_URI: uri.href };
+  database = await stallableDatabase();
+  return { MONGODB_URI: database.uri };
 });
 
 const stored = (dateId) => BlindDate.findById(dateId).lean();

@@ -2,7 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 import { HeadlessMember, type MemberOptions } from '../../headless/HeadlessMember.ts';
 import { startDate } from '../../headless/stories.ts';
-import type { Env } from '../support/testEnv.ts';
+import { startTcpProxy } from '../support/networkProxy.ts';
+import { newDatabaseUri, type Env } from '../support/testEnv.ts';
 import { startTestServer, type TestServer } from '../support/testServer.ts';
 
 /** A server for one test file. Members leave after each test, so that no later test is paired with them. */
@@ -44,6 +45,14 @@ export function useStage(env: Env | (() => Promise<Env>) = {}) {
     },
     skip: (seconds: number) => server.clock.advance(seconds * 1000),
   };
+}
+
+/** A new database behind a proxy, whose `conditions.blackhole` stalls it. */
+export async function stallableDatabase() {
+  const uri = new URL(newDatabaseUri());
+  const proxy = await startTcpProxy(Number(uri.port));
+  uri.port = String(proxy.port);
+  return { ...proxy, uri: uri.href };
 }
 
 /** The error code of a refused event, or `ok`. */

@@ -1,0 +1,178 @@
+import { GENDERS } from '@audio-dating/contracts/profile';
+import { applyToDate, isOver, isTalking, newDate } from '../../services/dates/dateRules.ts';
+import { viewOfDate } from '../../services/dates/dateView.ts';
+import { choosePairs } from '../../services/happyHour/choosePairs.ts';
+import { partnerOf } from '../../services/live/callRules.ts';
+import * as seats from '../../services/live/seatRules.ts';
+import { Refusal } from '../../services/refusal.ts';
+import { runToEnd } from '../happyHour/pairingByRule.ts';
+
+export const MEMBERS = ['ada', 'ben', 'cleo', 'dev'];
+const ANYONE = { gender: 'woman', seeking: GENDERS, age: 30, ageMin: 18, ageMax: 99, hobbyKeys: [] };
+
+/**
+ * The rules of dates, seats and pairing with maps in place of the database, so that thousands of stories take
+ * seconds. It deliberately has none of the database's unique indexes to fall back on.
+ */
+export class World {
+  now = new Date('2027-01-06T20:00:00Z');
+  host = 0;
+  seats = new Map(MEMBERS.map((id) => [id, seats.newSeat(id)]));
+  dates = new Map();
+  /** What members did, kept apart from what the rules made of it. */
+  timelyMatches = new Set<string>();
+  separated = new Set<string>();
+
+  constructor() {
+    for (const id of MEMBERS) this.reconnect(id);
+  }
+
+  place = () => ({ sessionId: 'tonight', joinedAt: this.now, cooldownUntil: null });
+  dateOf = (id) => this.dates.get(this.seats.get(id).callId) ?? null;
+  datesOf = (id) => [...this.dates.values()].filter((date) => date.members.includes(id));
+  change = (id, change) => this.seats.set(id, change(this.seats.get(id)));
+
+  /** The view is offered a profile at every moment, so only the rules keep it hidden. */
+  view = (date, id) => viewOfDate(date, id, { profile: { userId: partnerOf(date, id) }, matchId: 'match' });
+
+  commit(before, command) {
+    if (!before) return false;
+    let date;
+    try {
+      date = applyToDate(before, command, { now: this.now, revealSeconds: 60 });
+    } catch (error) {
+      if (error instanceof Refusal) return false;
+      throw error;
+    }
+    this.dates.set(date._id, date);
+    for (const id of date.members) {
+      if (before.phase === 'withheld' && date.phase === 'reveal')
+        this.change(id, (seat) => seats.toLateReveal(seat, date));
+      this.change(id, (seat) => seats.afterDate(seat, date, this.place()));
+    }
+    return true;
+  }
+
+  /** A command for the member's newest date, or with `stale` for their first. */
+  tell(userId, command, stale = false) {
+    return this.commit(this.datesOf(userId).at(stale ? 0 : -1), { userId, at: this.now, ...command });
+  }
+
+  join(id) {
+    this.change(id, (seat) => seats.joinQueue(seat, this.dateOf(id), this.place()));
+  }
+
+  cancel(id) {
+    this.change(id, (seat) => seats.takeBreak(seat, this.dateOf(id)));
+    this.commit(this.dateOf(id), { type: 'cancel', userId: id });
+  }
+
+  separate(id, reason, stale) {
+    const date = this.datesOf(id).at(stale ? 0 : -1);
+    if (!date) return;
+    this.separated.add(date.members.join());
+    for (const other of this.datesOf(id).filter(({ members }) => members.join() === date.members.join())) {
+      this.commit(other, { type: 'separate', userId: id, reason });
+    }
+  }
+
+  decide(id, decision, stale) {
+    const date = this.datesOf(id).at(stale ? 0 : -1);
+    if (decision === 'match' && date?.decideBy && this.now < date.decideBy)
+      this.timelyMatches.add(`${date._id} ${id}`);
+    this.tell(id, { type: 'decide', decision }, stale);
+  }
+
+  setSocket(id, socketId) {
+    this.change(id, (seat) => ({ ...seat, device: { socketId, foreground: true } }));
+  }
+
+  drop(id, via) {
+    if (via === 'socket') this.setSocket(id, null);
+    this.tell(id, { type: 'lost', via });
+  }
+
+  reconnect(id) {
+    this.setSocket(id, 'open');
+    this.tell(id, { type: 'back' });
+    this.tell(id, { type: 'heard' });
+  }
+
+  pair(connects) {
+    const all = [...this.dates.values()];
+    const held = all.filter((date) => date.phase === 'withheld').flatMap((date) => date.members);
+    const pool = MEMBERS.filter(
+      (id) => seats.canBePaired(this.seats.get(id), this.now) && !held.includes(id),
+    );
+    const barred = all
+      .filter(
+        (date) =>
+          date.phase !== 'void' ||
+          this.now - date.endedAt < 120_000 ||
+          this.separated.has(date.members.join()),
+      )
+      .map((date) => date.members.map((id) => pool.indexOf(id)))
+      .filter((pair) => !pair.includes(-1));
+    for (const pair of runToEnd(
+      choosePairs(
+        pool.map(() => ANYONE),
+        barred,
+      ),
+    )) {
+      const opening = {
+        _id: `date ${this.dates.size}`,
+        roomId: 'room',
+        sessionId: 'tonight',
+        starter: 0,
+        host: this.host,
+      };
+      const date = newDate(
+        opening,
+        pair.map((index) => pool[index]),
+        this.now,
+        180,
+      );
+      this.dates.set(date._id, date);
+      for (const id of date.members) this.change(id, (seat) => seats.toDate(seat, date._id));
+      for (const id of date.members.slice(connects ? 0 : 1)) this.tell(id, { type: 'heard' });
+    }
+  }
+
+  /** Time passes, and timers may be late. */
+  pass(ms) {
+    this.now = new Date(this.now.getTime() + ms);
+  }
+
+  fireTimers() {
+    for (const date of this.dates.values())
+      if (!isOver(date) && date.dueAt <= this.now) this.commit(date, { type: 'tick' });
+  }
+
+  restart() {
+    const from = this.host++;
+    for (const id of MEMBERS) this.setSocket(id, null);
+    for (const date of this.dates.values()) this.commit(date, { type: 'adopt', from, host: this.host });
+  }
+
+  /** The first promise that is broken just now, if any. */
+  brokenPromise() {
+    const real = [...this.dates.values()].filter((date) => date.phase !== 'void');
+    if (new Set(real.map((date) => date.members.join())).size < real.length) return 'a pair dated twice';
+    for (const id of MEMBERS) {
+      const live = this.datesOf(id).filter(isTalking);
+      if (live.length > 1) return 'two live dates';
+      if (live.length === 1 && this.dateOf(id) !== live[0]) return 'a live date that its member is not shown';
+      for (const date of this.datesOf(id)) {
+        const view = this.view(date, id);
+        if ('profile' in view && !(date.endedAt && date.endedAt <= this.now))
+          return 'a Reveal before the end';
+        if (view.phase === 'reveal' && this.separated.has(date.members.join()))
+          return 'a Reveal after a report';
+        if (date.outcome === 'match' && !this.timelyMatches.has(`${date._id} ${id}`))
+          return 'a match without two timely Matches';
+        if (!isOver(date) && !date.dueAt) return 'a date without a deadline';
+      }
+    }
+    return null;
+  }
+}
