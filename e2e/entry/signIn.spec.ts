@@ -1,0 +1,50 @@
+import { expect, expectAccessible, screenshot, test } from '../support/fixtures.ts';
+import { askForCode, button, codeField, expectHeading, expectHome, signIn } from './signUp.ts';
+
+test('a bad address and a wrong code are refused in place, and a pasted code signs in', async ({
+  openPage,
+  makeMember,
+}) => {
+  const member = await makeMember({ connect: false });
+  const page = await openPage();
+  await expectHeading(page, 'Talk first. See later.');
+  await expectAccessible(page);
+  await expect(button(page, 'Try a demo account')).toBeHidden();
+
+  await page.getByLabel('Email', { exact: true }).fill('ada at example');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toHaveText('Enter an email address like name@example.com.');
+
+  await askForCode(page, ` ${member.email.toUpperCase()} `);
+  await codeField(page).fill('123456');
+  await expect(page.getByRole('alert')).toContainText('code');
+  await expect(codeField(page)).toHaveValue('');
+  await expectAccessible(page);
+  await screenshot(page, 'code');
+
+  await codeField(page).fill('000 000');
+  await expectHome(page);
+});
+
+test('a slow call shows a spinner and then a retry, which gets through', async ({ openPage }) => {
+  const page = await openPage();
+  await page.route('**/auth/otp/verify', () => {}, { times: 1 });
+  await signIn(page);
+  await expect(button(page, 'Sign in')).toHaveAttribute('aria-busy', 'true');
+  await expect(page.getByText('This is taking longer than usual.')).toBeVisible();
+  await button(page, 'Try again').click();
+  await expectHeading(page, 'When were you born?');
+});
+
+test('a server out of reach brings the offline banner, which clears by itself', async ({ openPage }) => {
+  const page = await openPage();
+  await expectHeading(page, 'Talk first. See later.');
+  await page.route('**/*', (route) => route.abort());
+  await page.getByLabel('Email', { exact: true }).fill('ada@example.test');
+  await button(page, 'Continue with email').click();
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await screenshot(page, 'offline');
+  await page.unrouteAll();
+  await expect(page.getByText("You're offline")).toBeHidden();
+  await expect(page.getByLabel('Email', { exact: true })).toHaveValue('ada@example.test');
+});
