@@ -1,7 +1,9 @@
+import { BlockedListScreen } from '../screens/safety/BlockedListScreen';
+import { RecentDatesScreen } from '../screens/safety/RecentDatesScreen';
 import type { SafetyParamList } from './SafetyParamList';
 import type { ScreenTable } from './screenTable';
 
 export const safetyScreens: ScreenTable<SafetyParamList> = {
-  RecentDates: () => null, // SEAM safety
-  BlockedList: () => null, // SEAM safety
+  RecentDates: RecentDatesScreen,
+  BlockedList: BlockedListScreen,
 };

@@ -1,12 +1,88 @@
+import { TEXT } from '@audio-dating/contracts/limits';
+import {
+  REASON_LABELS,
+  REPORT_REASONS,
+  type ReportContext,
+  type ReportRequest,
+  type ReportTarget,
+} from '@audio-dating/contracts/safety';
 import type { ReactNode } from 'react';
-import type { ReportRequest } from '@audio-dating/contracts/safety';
+import { Controller } from 'react-hook-form';
+import { targetKey, useReportForm } from '../../hooks/safety/useReportForm';
+import { Button, Checkbox, FieldError, Sheet, SingleChoice, Text, TextField } from '../ui';
 
-export function ReportSheet(props: {
+interface ReportSheetProps {
   visible: boolean;
-  target: Pick<ReportRequest, 'context' | 'contextId' | 'reportedId'>;
+  target: ReportTarget;
+  /** The sheet was closed unsent. What was typed is there when it opens again. */
   onClose(): void;
-  onSubmitted(): void;
-  /** Room left uncovered at the bottom of the screen, for Leave. */ bottomInset?: number;
-}): ReactNode {
-  return null; /* SEAM safety */
+  /** The report is safe on the device and on its way. `SafetyLayer` thanks the member. */
+  onSubmitted(report: ReportRequest): void;
+  /** Draws the sheet in place, with this much room uncovered at the bottom, for Leave. */
+  bottomInset?: number;
+}
+
+const REASONS = REPORT_REASONS.map((value) => ({ value, label: REASON_LABELS[value] }));
+
+const WITH_THREAD = "A moderator will see their profile and your chat. They aren't told who reported them.";
+const WHAT_FOLLOWS: Record<ReportContext, string> = {
+  date: "You'll be hidden from each other for good. They aren't told about the report.",
+  chat: WITH_THREAD,
+  room: WITH_THREAD,
+  profile: "A moderator will see their profile. They aren't told who reported them.",
+};
+
+function ReportForm({ visible, target, onClose, onSubmitted, bottomInset }: ReportSheetProps): ReactNode {
+  const { control, formState, submit } = useReportForm(target, onSubmitted);
+  const { errors, isSubmitting } = formState;
+  return (
+    <Sheet
+      visible={visible}
+      title="Report"
+      onClose={() => isSubmitting || onClose()}
+      bottomInset={bottomInset}
+      footer={
+        <>
+          {/* Any field may be scrolled out of sight, so its error stands by the button. */}
+          <FieldError message={(errors.reason ?? errors.note ?? errors.root)?.message} />
+          <Button label="Submit report" variant="danger" busy={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <Text color="secondary">{WHAT_FOLLOWS[target.context]}</Text>
+      <Controller
+        control={control}
+        name="reason"
+        render={({ field }) => (
+          <SingleChoice label="Reason" options={REASONS} value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <Controller
+        control={control}
+        name="note"
+        render={({ field }) => (
+          <TextField
+            multiline
+            label="Note (optional)"
+            placeholder="What happened?"
+            limit={TEXT.reportNote}
+            value={field.value}
+            onChangeText={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="block"
+        render={({ field }) => (
+          <Checkbox label="Also block this person" checked={field.value} onChange={field.onChange} />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+/** One sheet for dates, chats, rooms and profiles. Each target has its own form. */
+export function ReportSheet(props: ReportSheetProps): ReactNode {
+  return <ReportForm key={targetKey(props.target)} {...props} />;
 }
