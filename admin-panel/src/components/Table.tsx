@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { CARD } from './layout.tsx';
+
+interface TableProps<Row> {
+  rows: Row[];
+  /** Each column's heading, and how to draw its cell. */
+  columns: Record<string, (row: Row) => ReactNode>;
+}
+
+export function Table<Row>({ rows, columns }: TableProps<Row>): ReactNode {
+  return (
+    <div tabIndex={0} className={`${CARD} overflow-x-auto`}>
+      <table className="w-full text-left">
+        <thead className="bg-neutral-50 text-xs tracking-wide text-neutral-600 uppercase">
+          <tr>
+            {Object.keys(columns).map((heading) => (
+              <th key={heading} className="px-4 py-3 font-semibold whitespace-nowrap">
+                {heading}
+              </th>
+            ))}
+          </tr>
+        </thead>
+        <tbody>
+          {rows.map((row, index) => (
+            <tr key={index} className="border-t border-neutral-100">
+              {Object.entries(columns).map(([heading, cell]) => (
+                <td key={heading} className="max-w-md px-4 py-3">
+                  {cell(row)}
+                </td>
+              ))}
+            </tr>
+          ))}
+        </tbody>
+      </table>
+    </div>
+  );
+}
