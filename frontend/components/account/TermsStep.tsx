@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAcceptTerms } from '../../hooks/account/useAccountActions';
 import { space } from '../../theme';
-import { StepLayout } from '../onboarding/StepLayout';
+import { StepLayout, type StepProps } from '../onboarding/StepLayout';
 import { Button, FieldError, ListRow, Text } from '../ui';
 import { PointList, type Point } from './PointList';
 
@@ -16,7 +16,7 @@ const IN_SHORT: Point[] = [
   },
 ];
 
-export function TermsStep({ onDone }: { onDone(): void }): ReactNode {
+export function TermsStep({ onDone }: StepProps): ReactNode {
   const navigation = useNavigation();
   const accepting = useAcceptTerms(onDone);
   return (

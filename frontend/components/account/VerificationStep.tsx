@@ -5,7 +5,7 @@ import { useAuthOptions } from '../../hooks/useAuthOptions';
 import { useMe } from '../../hooks/useMe';
 import { failureMessage } from '../../services/ApiFailure';
 import { openSystemSettings } from '../../services/systemSettings';
-import { StepLayout } from '../onboarding/StepLayout';
+import { StepLayout, type StepProps } from '../onboarding/StepLayout';
 import { Banner, Button, Dialog, LoadingState } from '../ui';
 import { PointList, type Point } from './PointList';
 import { SelfieCamera } from './SelfieCamera';
@@ -35,9 +35,9 @@ function CameraDenied(): ReactNode {
 }
 
 /** The selfie check, as a step of onboarding and as a screen of its own. */
-export function VerificationStep({ onDone }: { onDone(): void }): ReactNode {
+export function VerificationStep({ onDone }: StepProps): ReactNode {
   const me = useMe();
-  const demoOffered = useAuthOptions().data?.demo;
+  const demoOffered = useAuthOptions()?.demo;
   const shoot = useStartShoot();
   const sending = useSendSelfies();
   const skipping = useDemoVerification();

@@ -2,7 +2,7 @@ import { LEGAL } from '@audio-dating/contracts/legal';
 import type { RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { TextSection } from '../../components/account/TextSection';
-import { Banner, Screen, Text } from '../../components/ui';
+import { Screen, Text } from '../../components/ui';
 import { useAuthOptions } from '../../hooks/useAuthOptions';
 import type { AccountParamList } from '../../navigation/AccountParamList';
 
@@ -18,16 +18,12 @@ export function LegalScreen({ route }: { route: RouteProp<AccountParamList, 'Leg
       {sections.map((section) => (
         <TextSection key={section.heading} {...section} />
       ))}
-      {options.data && (
-        <TextSection heading="Contact" paragraphs={[`Write to ${options.data.contactEmail}.`]} />
-      )}
-      {options.isLoadingError && (
-        <Banner
-          tone="neutral"
-          message="Our contact address didn't load."
-          action={{ label: 'Try again', onPress: () => void options.refetch() }}
-        />
-      )}
+      <TextSection
+        heading="Contact"
+        paragraphs={[
+          options ? `Write to ${options.contactEmail}.` : 'Our address shows here once you are online.',
+        ]}
+      />
     </Screen>
   );
 }
