@@ -1,3 +1,4 @@
+import type { LiveState } from '@audio-dating/contracts/live';
 import type { Page } from '@playwright/test';
 import type { HeadlessMember, MemberOptions } from '../../backend/headless/HeadlessMember.ts';
 import { startLink, type Link } from '../../backend/test/support/networkProxy.ts';
@@ -99,4 +100,32 @@ export async function pairUp(ada: Dater, ben: Dater) {
 
 export async function expectToHearEachOther(ada: Dater, ben: Dater) {
   await Promise.all([expectToHear(ada.page, 'high'), expectToHear(ben.page, 'low')]);
+}
+
+/** Every live state that the server sends the page from now on, across reloads. */
+export function recordStates(page: Page) {
+  const states: LiveState[] = [];
+  page.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) => {
+      const [, state] = /^\d+\["live:state",(.*)\]$/.exec(String(payload)) ?? [];
+      if (state) states.push(JSON.parse(state) as LiveState);
+    }),
+  );
+  return states;
+}
+
+export function dateIdOf({ state }: HeadlessMember) {
+  if (!state || !('dateId' in state)) throw new Error('The member has no date.');
+  return state.dateId;
+}
+
+export const leave = (member: HeadlessMember) => member.must('date:leave', { dateId: dateIdOf(member) });
+
+export async function matchesOf(member: HeadlessMember) {
+  return ((await member.ok('GET', '/matches')) as { items: unknown[] }).items;
+}
+
+/** Doubles the text, as a browser's or phone's setting does. */
+export async function enlargeText(page: Page) {
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
 }

@@ -75,7 +75,7 @@ export function CallControls(props: { onReport(): void; reportCaption?: string }
 }
 
 const styles = StyleSheet.create({
-  controls: { alignSelf: 'stretch', gap: space.md },
+  controls: { alignSelf: 'stretch', gap: space.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.xl },
   control: { minWidth: 68, alignItems: 'center', gap: space.xs },
   circle: {

@@ -24,7 +24,9 @@ export function CallScreen({ footer, overlay, onEscape, children }: CallScreenPr
     <View style={styles.screen} onAccessibilityEscape={onEscape}>
       <StatusBar style="light" />
       <CallBackdrop />
-      <View style={[styles.footer, { paddingBottom: insets.bottom + Math.max(gap, space.md) }]}>
+      <View
+        style={[styles.footer, { paddingTop: gap, paddingBottom: insets.bottom + Math.max(gap, space.md) }]}
+      >
         {footer}
       </View>
       <View style={styles.body}>
@@ -52,5 +54,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: space.xl,
   },
-  footer: { gap: space.sm, paddingHorizontal: space.xl, paddingTop: space.sm },
+  footer: { gap: space.sm, paddingHorizontal: space.xl },
 });

@@ -7,7 +7,7 @@ const FACTS: { icon: IconName; title: string; detail: string }[] = [
   {
     icon: 'timer-outline',
     title: 'Three minutes, voice only',
-    detail: 'Leave with one tap whenever you like.',
+    detail: 'Leave at any time, with one tap.',
   },
   { icon: 'eye-off-outline', title: 'Profiles are hidden', detail: 'No names or photos while you talk.' },
   {
@@ -18,7 +18,7 @@ const FACTS: { icon: IconName; title: string; detail: string }[] = [
   {
     icon: 'lock-closed-outline',
     title: 'Nothing is recorded',
-    detail: 'Our server passes your voices on and keeps nothing.',
+    detail: 'What you say is heard once, by your date.',
   },
 ];
 

@@ -45,7 +45,7 @@ export function HappyHourCard({
         </View>
         {open ? (
           <Text level={2} variant={compact ? 'title' : 'display'} color="onPrimary">
-            Three minutes. Just your voices.
+            {'Three minutes.\nJust your voices.'}
           </Text>
         ) : (
           <Countdown startsAt={startsAt} />

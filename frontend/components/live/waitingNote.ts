@@ -68,6 +68,6 @@ export function waitingNote(queued: Shown<'queued'>, view: LiveView): Note {
   return {
     icon: 'mic-off-outline',
     title: 'Your microphone is off',
-    message: "You'll hear a chime before anyone can hear you.",
+    message: 'A chime sounds before anyone hears you.',
   };
 }

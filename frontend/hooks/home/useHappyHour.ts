@@ -1,7 +1,9 @@
 import type { HappyHour } from '@audio-dating/contracts/live';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { http } from '../../services/http';
 import { serverClock } from '../../services/live/serverClock';
+import { useLive } from '../live/useLive';
 import { useMe } from '../useMe';
 
 const SOONEST_MS = 1000;
@@ -9,7 +11,10 @@ const SOONEST_MS = 1000;
 /** The session that is open, or else the next. It is asked for again as that session opens or closes. */
 export function useHappyHour(): UseQueryResult<HappyHour> {
   const cityId = useMe().profile?.cityId;
-  return useQuery({
+  const closedOnMember = useLive(
+    ({ state }) => state?.phase === 'idle' && state.notice === 'happyHourClosed',
+  );
+  const query = useQuery({
     queryKey: ['happyHour', cityId],
     async queryFn({ signal }) {
       const { data } = await http.get<HappyHour>('/happy-hour', { signal });
@@ -21,4 +26,11 @@ export function useHappyHour(): UseQueryResult<HappyHour> {
       return turn ? Math.max(SOONEST_MS, serverClock.msUntil(turn)) : false;
     },
   });
+
+  // A moderator can close a session ahead of its time.
+  const { refetch } = query;
+  useEffect(() => {
+    if (closedOnMember) void refetch();
+  }, [closedOnMember, refetch]);
+  return query;
 }

@@ -8,5 +8,7 @@ export function useLive<Part>(select: (view: LiveView) => Part): Part {
 
 /** Whether a live screen is drawn over the app's pages. */
 export function useLiveCovers(): boolean {
-  return useLive(({ state, reporting }) => reporting !== null || (state !== null && state.phase !== 'idle'));
+  return useLive(({ state, reporting }) =>
+    Boolean(reporting ?? (state && (state.phase !== 'idle' || state.invite))),
+  );
 }

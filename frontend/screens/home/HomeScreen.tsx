@@ -29,7 +29,7 @@ function HomeHeader(): ReactNode {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <Text level={1} variant="title" style={styles.title}>
+      <Text level={1} variant="title" maxFontSizeMultiplier={1.3} style={styles.title}>
         Happy Hour
       </Text>
       <Tappable label="Your profile" onPress={() => navigation.navigate('Tabs', { screen: 'Me' })}>
@@ -94,7 +94,7 @@ export function HomeScreen(): ReactNode {
       </Text>
       {happyHour?.nextStartsAt ? <ReminderSwitch /> : null}
       <ListRow
-        icon="help-buoy"
+        icon="help-circle"
         label="How it works"
         detail="What happens, and a microphone check"
         onPress={() => setExplaining(true)}
@@ -117,6 +117,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  title: { flex: 1 },
+  // The pinned header stays on one line at any text size.
+  title: { flex: 1, fontSize: 24, lineHeight: 30 },
   section: { marginTop: space.sm },
 });

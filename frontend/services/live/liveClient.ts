@@ -1,7 +1,6 @@
 import { AppState } from 'react-native';
 import { store } from '../../store';
 import { accountStorage } from '../accountStorage';
-import { beforeSignOut } from '../session';
 import { sessionToken } from '../sessionToken';
 import { isSocketConnected, onServerEvent, onSocketChange, sendEvent } from '../socket';
 import { LiveSeat, type LiveMemory } from './LiveSeat';
@@ -24,7 +23,6 @@ onSocketChange((connected) => {
 });
 live.setConnected(isSocketConnected());
 sessionToken.subscribe(() => live.receive(null));
-beforeSignOut(() => live.leaveDate());
 
 /** Runs the live client while its screens can be shown, so a microphone is never open without them. */
 export function runLiveClient(): () => void {

@@ -1,5 +1,5 @@
 import type { ClientEvents } from '@audio-dating/contracts/events';
-import type { Decision, LivePhase, LiveState } from '@audio-dating/contracts/live';
+import type { Decision, LivePhase, LiveState, RoomInvite } from '@audio-dating/contracts/live';
 import type { LineFailure } from './Line';
 
 /** The events that are kept and sent again until the server acknowledges them. */
@@ -61,6 +61,11 @@ export const NOT_LIVE: LiveView = {
 /** The date or audio room that the member is in, if any. */
 export function callIn(state: ShownState | null): Shown<'onDate' | 'inRoom'> | null {
   return state?.phase === 'onDate' || state?.phase === 'inRoom' ? state : null;
+}
+
+/** An invitation to an audio room waits until the member is on Home or in the queue. */
+export function inviteIn(state: ShownState | null): RoomInvite | null {
+  return state?.phase === 'idle' || state?.phase === 'queued' ? state.invite : null;
 }
 
 export function dateIdIn(state: LivePhase | Wrapping | null): string | null {
