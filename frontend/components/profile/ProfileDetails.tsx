@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { fonts, radius, space, textSize } from '../../theme';
 import { Photo } from '../media/Photo';
 import { VoicePlayer } from '../media/VoicePlayer';
-import { Banner, ChipGroup, Text } from '../ui';
+import { ScamWarning } from '../safety/ScamWarning';
+import { ChipGroup, Text } from '../ui';
 import { Shows, Songs } from './details/Favourites';
 import { ProfileHero } from './details/ProfileHero';
 import { paragraphs, Section } from './details/Section';
@@ -59,25 +60,13 @@ function Photos({ profile: { photoKeys, photoPreview, firstName } }: { profile: 
     ));
 }
 
-interface ProfileDetailsProps {
-  profile: PublicProfile;
-  /** Replaces the standard hero. */
-  hero?: ReactNode;
-}
-
 /** A whole profile, as content for a scroll view on the page colour. An empty section takes no room. */
-export function ProfileDetails({ profile, hero }: ProfileDetailsProps): ReactNode {
+export function ProfileDetails({ profile }: { profile: PublicProfile }): ReactNode {
   const { firstName, whatMatters, hobbies, sharedHobbies, prompts, voiceIntroKey, songs, shows } = profile;
   return (
     <View testID="profile-details" style={styles.profile}>
-      {profile.scamWarning && (
-        <Banner
-          tone="warning"
-          title="Possible scam"
-          message="Our moderators have seen signs of a scam from this member. Never send money or payment details."
-        />
-      )}
-      {hero ?? <ProfileHero profile={profile} />}
+      {profile.scamWarning && <ScamWarning />}
+      <ProfileHero profile={profile} />
       {whatMatters !== '' && <WhatMattersCard text={whatMatters} />}
       {hobbies.length > 0 && <Hobbies hobbies={hobbies} sharedHobbies={sharedHobbies} />}
       {prompts.map(({ question, answer }) => (

@@ -1,8 +1,8 @@
 import type { Show, Song } from '@audio-dating/contracts/profile';
 import { songAddress } from '@audio-dating/contracts/songLinks';
-import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { openLink } from '../../../services/openLink';
 import { colors, radius, size, space } from '../../../theme';
 import { Icon, showToast, Tappable, Text } from '../../ui';
 import { paragraphs, Section } from './Section';
@@ -10,7 +10,7 @@ import { paragraphs, Section } from './Section';
 export const SHOW_KINDS: Record<Show['kind'], string> = { movie: 'Movie', tv: 'TV show' };
 
 function listen(song: Song): void {
-  openURL(songAddress(song)).catch(() => showToast("This song couldn't be opened."));
+  openLink(songAddress(song)).catch(() => showToast("This song couldn't be opened."));
 }
 
 export function Songs({ songs }: { songs: Song[] }): ReactNode {
