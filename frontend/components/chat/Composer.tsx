@@ -9,9 +9,9 @@ import { size, space } from '../../theme';
 import { Banner, IconButton, showToast, TextField } from '../ui';
 
 const COUNT_FROM = TEXT.message - 100;
-const LINE_POINTS = 22;
-const CHARACTERS_PER_LINE = 28;
-const MAX_LINES = 4;
+
+/** A phone's input grows with its text by itself; a browser's must be told to. */
+const GROWS = { fieldSizing: 'content' } as TextStyle;
 
 interface ComposerProps {
   matchId: string;
@@ -25,9 +25,6 @@ export function Composer({ matchId, locked, onRecord }: ComposerProps): ReactNod
   const text = cleanText(draft);
   const length = countCharacters(text);
   const over = length - TEXT.message;
-  const lines = draft
-    .split('\n')
-    .reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / CHARACTERS_PER_LINE)), 0);
 
   function send(): void {
     setDraft('');

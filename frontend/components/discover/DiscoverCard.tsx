@@ -25,7 +25,9 @@ export const DiscoverCard = memo(function DiscoverCard({ profile }: { profile: P
             <Text variant="subheading" numberOfLines={1} style={styles.name}>
               {firstName}
             </Text>
-            <Text variant="subheading">, {age}</Text>
+            <Text variant="subheading" style={styles.age}>
+              , {age}
+            </Text>
           </View>
           <Text variant="caption" color="secondary" numberOfLines={1}>
             {place}
@@ -63,4 +65,5 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: space.xxs },
   title: { flexDirection: 'row' },
   name: { flexShrink: 1 },
+  age: { flexShrink: 0 },
 });
