@@ -6,7 +6,7 @@ import { Profile } from '../../models/Profile.ts';
 import { Report } from '../../models/Report.ts';
 import { secondsAfter } from '../live/callRules.ts';
 import { preferencesOf } from '../profiles/access.ts';
-import type { Candidate } from './choosePairs.ts';
+import type { Candidate } from './partnerSearch.ts';
 
 /** What pairing needs to know of those members who are fit for Happy Hour. */
 export async function loadCandidates(userIds: string[], now: Date): Promise<Map<string, Candidate>> {

@@ -77,10 +77,10 @@ export class World {
   }
 
   decide(id, decision, stale) {
+    this.tell(id, { type: 'decide', decision }, stale);
     const date = this.datesOf(id).at(stale ? 0 : -1);
     if (decision === 'match' && date?.decideBy && this.now < date.decideBy)
       this.timelyMatches.add(`${date._id} ${id}`);
-    this.tell(id, { type: 'decide', decision }, stale);
   }
 
   setSocket(id, socketId) {

@@ -1,5 +1,6 @@
 import { fitEachOther } from '@audio-dating/contracts/preferences';
-import type { Candidate, Pair } from '../../services/happyHour/choosePairs.ts';
+import type { Pair } from '../../services/happyHour/choosePairs.ts';
+import type { Candidate } from '../../services/happyHour/partnerSearch.ts';
 
 /** The pairing rule said as plainly as possible: score every eligible pair, sort, and take from the top. */
 export function pairingByRule(pool: readonly Candidate[], barred: readonly Pair[]): Pair[] {
