@@ -11,7 +11,7 @@ const CASH_TAG = /(?<![\p{L}\d])\$\p{L}{3,}/gu;
 const AMOUNT = /[$€£₹₦¥] ?\d[\d,.]*k?|(?<![\d,.])\d[\d,.]* ?(?:[$€£₹₦¥]|k\b)/giu;
 const SIGN_IN_WORD = /(?<=\p{L})[@$!]{1,2}(?=[\p{L}\d])/gu;
 const SPELLED_OUT = /(?<!\S)(?:\S ){2,}\S(?!\S)/g;
-const SENTENCE_END = /[.!?]+\s+(?=\S\S)|\n/u;
+const SENTENCE_END = /[.!?]\s+(?=\S\S)|\n/u;
 
 function undisguise(word: string): string {
   const isNumber = /^\d+(?:st|nd|rd|th|am|pm|s)?$/.test(word);

@@ -10,15 +10,18 @@ const near = (words: number, ...parts: string[]): RegExp => new RegExp(parts.joi
 /** All of these, anywhere in the text. */
 const all = (...parts: string[]): RegExp => new RegExp(`^${parts.map((part) => `(?=.*${part})`).join('')}`);
 
-const MONEY =
-  any(`amount, money, cash, funds, loan, bucks, dollars?, euros?, pounds, quid, rupees, usd, gbp, eur,
-  grand, \\d{3,7}, hundred, thousand, payment`);
+const CURRENCY = any(
+  'amount, money, cash, funds, loan, bucks, dollars?, euros?, pounds, quid, rupees, usd, gbp, eur, payment',
+);
+/** A bare number is a sum only when nothing is being counted: "200 until Friday", but not "200 words". */
+const BARE_SUM = `${any('\\d\\d\\d+, hundred, thousand, grand')}(?=$| ${any('for, to, by, until, till, so, and, please, pls, today, now')})`;
+const MONEY = `(?:${CURRENCY}|${BARE_SUM})`;
 const COST =
   any(`fees?, bills?, rent, customs, duty, tuition, surgery, operation, treatment, medicine, medication,
-  visa, bail, debts?, deposit, tax, taxes, fine, repairs?, airfare, (?:plane|flight|air) tickets?, my (?:flight|ticket),
+  visa, bail, debts?, deposit, tax, taxes, (?:my|the) fine, repairs?, airfare, (?:plane|flight|air) tickets?, my (?:flight|ticket),
   shipping, charges?, hospital, airtime, data plan`);
 const ASKING = any(`(?:can|could|would|will) (?:you|u), please, pls, plz, kindly, (?:need|want) (?:you|u) to,
-  if (?:you|u) (?:can|could), (?:you|u) (?:must|have to|need to|just), help me, able to, any chance`);
+  if (?:you|u) (?:can|could), (?:you|u) (?:must|will|have to|need to|just), help me, able to, any chance`);
 const GIVE = any('send, wire, transfer, lend, loan, spare, deposit, forward, advance, give, spot');
 const PAY = any('pay, paying, cover, covering, settle, clear, help with, help me with, chip in, contribute');
 const STUCK =
@@ -62,7 +65,7 @@ const IN_A_SENTENCE = [
   near(
     4,
     any('(?:teach|show|help|guide) (?:you|u), (?:you|u) should, join me, lets'),
-    `(?:${CRYPTO}|${any('invest, investing, trading')})`,
+    `(?:${CRYPTO}|${any('invest, investing, trading(?!\\scards?)')})`,
   ),
   near(0, PAY_APP, any('me')),
   near(1, any('my'), PAY_APP, any('is')),

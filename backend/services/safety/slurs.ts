@@ -23,6 +23,7 @@ const ADDED = [
   'raghead',
   'towelhead',
   'shemale',
+  '|tranies',
 ];
 const INNOCENT = ['spic and span', 'chink in', 'chink of', 'van dyke', 'retardant'];
 

@@ -1,10 +1,10 @@
-import { execFile, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
-import { promisify } from 'node:util';
 import { CreateBucketCommand, ListBucketsCommand } from '@aws-sdk/client-s3';
+import { findOrFetch } from '../../config/conda.ts';
 import { freePort } from '../../config/ports.ts';
 import { findOnPath } from '../../config/programs.ts';
 import { s3Client, s3Storage, type S3Settings } from '../../storage/s3Storage.ts';
@@ -19,35 +19,29 @@ const PORT_FLAGS = ['master', 'volume', 'filer', 's3'].flatMap((part) => [
 /** Whether SeaweedFS is here or can be fetched. */
 export const canRunS3 = Boolean(findOnPath('weed') ?? findOnPath('micromamba'));
 
-async function findWeed(folder: string) {
-  const present = findOnPath('weed');
-  if (present) return present;
-  const prefix = join(folder, 'env');
-  const from = ['--override-channels', '-c', 'conda-forge', 'seaweedfs=4'];
-  await promisify(execFile)('micromamba', ['create', '--yes', '--quiet', '--prefix', prefix, ...from]);
-  return join(prefix, 'bin', 'weed');
-}
-
 async function distinctPorts(count: number) {
   const ports = new Set<number>();
   while (ports.size < count) ports.add(await freePort());
   return [...ports];
 }
 
-/** The bucket exists some seconds before the first write can succeed, so readiness is a write. */
+/** A new server lets one write through and holds the next for about 15 s, so readiness is two writes. */
 async function prepareBucket(settings: S3Settings) {
   const client = s3Client(settings);
   const { Buckets = [] } = await client.send(new ListBucketsCommand());
   if (Buckets.length === 0) await client.send(new CreateBucketCommand({ Bucket: settings.bucket }));
   const storage = s3Storage(settings);
-  await storage.write('ready', [Buffer.alloc(1024)]);
+  await storage.write('ready', [Buffer.from('one')]);
+  await storage.remove('ready');
+  await storage.write('ready', [Buffer.from('two')]);
   await storage.remove('ready');
 }
 
 /** A real S3 server, SeaweedFS, on loopback with an empty bucket. `env` holds a server's settings for it. */
 export async function startLocalS3() {
+  const weed = await findOrFetch({ program: 'weed', packageName: 'seaweedfs', version: '4' }, console.log);
+  if (!weed) throw new Error('The S3 tests need SeaweedFS: put weed or micromamba on your PATH.');
   const folder = await tempDir();
-  const weed = await findWeed(folder);
   const ports = await distinctPorts(PORT_FLAGS.length);
   const settings = {
     bucket: 'media',
