@@ -255,7 +255,7 @@ export const HOBBY_GROUPS: readonly HobbyGroup[] = [
   ]),
   group('🤝', 'People and purpose', [
     ['🤝', 'Volunteering', 'volunteer, charity work', 'community causes'],
-    ['👪', 'Family time', 'time with family', 'family home'],
+    ['🏠', 'Family time', 'time with family', 'family home'],
     ['🥘', 'Hosting friends', 'dinner parties', 'hosting friends kitchen'],
     ['🙏', 'Faith community', '', 'community faith church mosque temple synagogue gurdwara'],
     ['🪷', 'Spirituality', '', 'faith mindful'],

@@ -78,7 +78,7 @@ export const whatMattersSchema: Joi.StringSchema = textSchema({
   min: 0,
   max: TEXT.whatMatters,
   multiline: true,
-}).label('What matters to you');
+}).label('Your statement');
 
 const songLinkSchema = Joi.string()
   .trim()

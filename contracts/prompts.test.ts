@@ -32,6 +32,13 @@ test('a question that has left the catalogue still has a next one', () => {
   expect(questionAfter('An old question?', [])).toBe(SUNDAY);
 });
 
+test('a theme deals its own questions in turn', () => {
+  const first = questionAfter(SUNDAY, [], 'Values');
+  const second = questionAfter(first, [], 'Values');
+  expect([first, second].map((text) => findQuestion(text).theme)).toEqual(['Values', 'Values']);
+  expect(second).not.toBe(first);
+});
+
 test('members start from different questions', () => {
   expect(openingQuestion('a', [])).not.toBe(openingQuestion('b', []));
 });

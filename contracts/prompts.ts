@@ -30,10 +30,11 @@ export function searchQuestions(query: string): Question[] {
 }
 
 /** "Show me another": the next question that is not taken. Every one comes up before any comes again. */
-export function questionAfter(current: string, taken: readonly string[]): string {
+export function questionAfter(current: string, taken: readonly string[], theme?: string): string {
   const from = ROUND.findIndex((question) => question === findQuestion(current)) + 1;
   const used = taken.map(findQuestion);
-  return [...ROUND.slice(from), ...ROUND].find((question) => !used.includes(question))?.text ?? current;
+  const free = [...ROUND.slice(from), ...ROUND].filter((question) => !used.includes(question));
+  return free.find((question) => !theme || question.theme === theme)?.text ?? current;
 }
 
 /** A question to start from. It differs by `seed`, so that profiles do not all answer the same one. */

@@ -10,8 +10,8 @@ function theme(icon: string, name: string, ...openers: string[]): MattersTheme {
 }
 
 export const MATTERS_THEMES: readonly MattersTheme[] = [
-  theme('👪', 'Family', 'To me, family means', 'The home I hope to build is', 'When it comes to children, I'),
-  theme('🤍', 'Honesty', 'I trust someone when', 'Being honest, for me, means', 'You can count on me to'),
+  theme('🏡', 'Family', 'To me, family means', 'The home I hope to build is', 'When it comes to children, I'),
+  theme('💎', 'Honesty', 'I trust someone when', 'Being honest, for me, means', 'You can count on me to'),
   theme('🌼', 'Kindness', 'I notice when someone', 'I show that I care by', 'The kindness I value most is'),
   theme('🕊️', 'Faith', 'What I believe shapes', 'I find meaning in', 'When it comes to faith, I'),
   theme('🚀', 'Ambition', 'I’m working towards', 'Success, to me, is', 'The place of work in my life is'),

@@ -1,3 +1,4 @@
+import { makePhoto } from '../../backend/headless/sampleMedia.ts';
 import { CHARACTERS, HOSTILE } from '../../backend/test/profiles/scripts.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/fixtures.ts';
 import { button, expectSaved, FULL, HOME, RETIRED, SUNDAY } from './samples.ts';
@@ -88,6 +89,7 @@ test('a prompt is written, and keeps its answer when the question changes', asyn
   await button(page, 'Done').click();
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText(/1 over the limit of 200/);
+  await expect(page.getByText(/Not saved yet/)).toBeVisible();
 
   await button(page, /^Edit: /).click();
   const text = HOSTILE.padEnd(200, '家');
@@ -254,4 +256,38 @@ test('songs, shows, name, city and preferences are edited from Me', async ({ ope
     seeking: ['woman', 'nonbinary'],
     ageMin: 19,
   });
+});
+
+test('photos are added, reordered and removed, and the voice intro is replaced', async ({ openMember }) => {
+  const { page, member } = await openMember({ path: '/app/edit-photos' });
+  const before = (await member.me()).profile;
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Add photo').click();
+  await (
+    await chooser
+  ).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer: await makePhoto('#2a9d8f') });
+  await button(page, 'Edit photo 2').click();
+  await button(page, 'Make main photo').click();
+  await expectSaved(member, { photoKeys: [expect.any(String), before?.photoKeys[0]] });
+  await expectAccessible(page);
+  await screenshot(page, 'photos');
+  const [added] = (await member.me()).profile?.photoKeys ?? [];
+  await button(page, 'Edit photo 2').click();
+  await button(page, 'Remove photo').click();
+  await expectSaved(member, { photoKeys: [added] });
+
+  await page.goto('/app/edit-voice-intro');
+  await screenshot(page, 'voice');
+  await button(page, 'Start recording').click();
+  await expect(page.getByRole('timer')).toContainText(/0:0[7-9]|0:[1-5]\d/);
+  await button(page, 'Stop recording').click();
+  await expect(button(page, 'Save intro')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Stay').click();
+  await expectAccessible(page);
+  await button(page, 'Save intro').click();
+  await expect(page.getByText('Your voice intro is saved.')).toBeVisible();
+  expect((await member.me()).profile?.voiceIntroKey).not.toBe(before?.voiceIntroKey);
+  await button(page, 'Back').click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });

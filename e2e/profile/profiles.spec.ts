@@ -1,5 +1,6 @@
 import { makePhoto } from '../../backend/headless/sampleMedia.ts';
 import { HOSTILE } from '../../backend/test/profiles/scripts.ts';
+import { joinQueue } from '../date/dating.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/fixtures.ts';
 import { button, expectNothingCutOff, EXTREME, FULL } from './samples.ts';
 
@@ -54,7 +55,7 @@ test('an empty profile shows no empty sections, and Home asks for one part at a 
   await button(page, 'Save').click();
   await expect(button(page, /^Say what matters to you/)).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Me' }).click();
+  await page.getByRole('tab', { name: 'Me', exact: true }).click();
   await expectAccessible(page);
   await screenshot(page, 'me-empty');
   await button(page, 'See my Reveal').click();
@@ -81,7 +82,7 @@ test('"See my Reveal" is what a date sees', async ({ openMember }) => {
   const { page } = await openMember();
   await member.connect();
   await member.joinQueue();
-  await button(page, 'Join queue').click();
+  await joinQueue(page);
   await member.must('date:leave', { dateId: (await member.waitForDate()).dateId });
   await expect.poll(() => page.getByTestId('profile-details').ariaSnapshot()).toBe(preview);
   await screenshot(page, 'their-reveal');
@@ -99,7 +100,7 @@ test('an extreme profile and its editors hold together on a small phone at 200% 
   await expectNothingCutOff(page);
   await screenshot(page, 'large-profile');
   await button(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Me' }).click();
+  await page.getByRole('tab', { name: 'Me', exact: true }).click();
   await expectNothingCutOff(page);
   await screenshot(page, 'large-me');
   for (const editor of ['Hobbies', 'What matters', 'Prompts']) {

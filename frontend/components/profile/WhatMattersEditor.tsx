@@ -4,6 +4,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { useSectionForm } from '../../hooks/profile/useSectionForm';
+import { useWritingRoom } from '../../hooks/profile/useWritingRoom';
 import { colors, radius, space, textSize } from '../../theme';
 import { Chip, Icon, Tappable, Text, TextField } from '../ui';
 import { ChipRow } from './editing/ChipRow';
@@ -13,6 +14,7 @@ export function WhatMattersEditor({ step }: { step?: Step }): ReactNode {
   const form = useSectionForm('whatMatters');
   const { field, fieldState } = useController({ control: form.control, name: 'whatMatters' });
   const text = field.value ?? '';
+  const { fieldHeight } = useWritingRoom();
   const input = useRef<TextInput>(null);
   const [theme, setTheme] = useState(MATTERS_THEMES[0]);
   const [caret, setCaret] = useState<{ start: number; end: number }>();
@@ -48,7 +50,7 @@ export function WhatMattersEditor({ step }: { step?: Step }): ReactNode {
         limit={TEXT.whatMatters}
         error={fieldState.error?.message}
         hint={unfinishedOpener(text) && 'Now finish the sentence your way.'}
-        style={styles.statement}
+        style={[styles.statement, { height: fieldHeight }]}
       />
       <View style={styles.help}>
         <Text level={2} variant="subheading">
@@ -82,14 +84,7 @@ export function WhatMattersEditor({ step }: { step?: Step }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // It scrolls inside itself rather than grow under the keyboard.
-  statement: {
-    height: textSize(200),
-    maxHeight: 220,
-    minHeight: 0,
-    fontSize: textSize(17),
-    lineHeight: textSize(25),
-  },
+  statement: { minHeight: 0, fontSize: textSize(17), lineHeight: textSize(25) },
   help: { gap: space.sm },
   opener: {
     flexDirection: 'row',

@@ -70,7 +70,7 @@ describe('prompts', () => {
 
   test('another question keeps the answer', async () => {
     await open(<PromptsStep onDone={onDone} />, { prompts });
-    await press('Edit: Two?');
+    await press(/^Edit: Two/);
     await act(async () => fireEvent.press(screen.getAllByLabelText('Show me another').at(-1)));
     await press('Done');
     await expectContinueToSend({
@@ -83,7 +83,7 @@ describe('prompts', () => {
     await press('Answer this one');
     await press('Done');
     expect(screen.queryByLabelText('Undo')).toBeNull();
-    await press('Edit: One?');
+    await press(/^Edit: One/);
     await type('Your answer to: One?', ' ');
     await press('Done');
     await press('Undo');

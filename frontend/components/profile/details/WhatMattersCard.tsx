@@ -6,7 +6,7 @@ import { Text } from '../../ui';
 import { paragraphs } from './Section';
 
 /** A statement up to this long is set as a headline. */
-const SHORT = 90;
+const SHORT = 60;
 
 export function WhatMattersCard({ text }: { text: string }): ReactNode {
   const short = countCharacters(text) <= SHORT;

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import { unseen } from '../../live/unseen';
 import { Text } from '../../ui';
 
 /** Tells a screen reader of a change that others can see for themselves. Keep it mounted. */
@@ -9,12 +10,8 @@ export function Announcement({ message }: { message: string }): ReactNode {
   }, [message]);
   // A browser ignores the call above, and reads the status instead.
   return (
-    <Text role="status" importantForAccessibility="no" accessibilityElementsHidden style={styles.unseen}>
+    <Text role="status" importantForAccessibility="no" accessibilityElementsHidden style={unseen}>
       {message}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0, overflow: 'hidden' },
-});

@@ -5,6 +5,7 @@ import { useDrafts } from '../../../hooks/profile/useDrafts';
 import { useSavedProfile } from '../../../hooks/profile/useOwnProfile';
 import type { SectionForm } from '../../../hooks/profile/useSectionForm';
 import { useSectionSave } from '../../../hooks/profile/useSectionSave';
+import { useWritingRoom } from '../../../hooks/profile/useWritingRoom';
 import { keepDraft } from '../../../services/profile/drafts';
 import { SECTION_WORDS, sectionOf } from '../../../services/profile/sections';
 import type { SectionName } from '../../../store/profileDrafts';
@@ -27,6 +28,7 @@ interface FrameProps {
   intro?: string;
   /** Pinned above the buttons. */
   tray?: ReactNode;
+  onDiscard?(): void;
   children: ReactNode;
 }
 
@@ -58,15 +60,15 @@ function AsStep({ section, form, intro, tray, children, step }: FrameProps & { s
   );
 }
 
-function AsScreen({ section, form, title, intro, tray, children }: FrameProps): ReactNode {
+function AsScreen({ section, form, title, intro, tray, onDiscard, children }: FrameProps): ReactNode {
   const navigation = useNavigation();
   const saved = useSavedProfile();
   const drafted = Boolean(useDrafts()?.[section]);
   const [discarding, setDiscarding] = useState(false);
   const saving = useSectionSave(section, form, {
     onDone: () => navigation.goBack(),
-    onLateFailure: () =>
-      showToast(`We couldn't save ${SECTION_WORDS[section]}. Your draft is kept.`, {
+    onLateFailure: ({ field, message }) =>
+      showToast(`We couldn't save ${SECTION_WORDS[section]}. ${field ? message : 'Your draft is kept.'}`, {
         label: 'Open draft',
         onPress: () => navigation.navigate(SECTION_ROUTES[section]),
       }),
@@ -76,6 +78,7 @@ function AsScreen({ section, form, title, intro, tray, children }: FrameProps): 
     form.reset(sectionOf(saved, section));
     keepDraft(section, undefined);
     setDiscarding(false);
+    onDiscard?.();
   }
 
   return (
@@ -108,7 +111,9 @@ function AsScreen({ section, form, title, intro, tray, children }: FrameProps): 
 
 /** What every section's editor shares: its heading, saving, and what to do with a draft. */
 export function EditorFrame({ step, ...frame }: FrameProps & { step?: Step }): ReactNode {
-  return step ? <AsStep {...frame} step={step} /> : <AsScreen {...frame} />;
+  const { cramped } = useWritingRoom();
+  const shown = { ...frame, intro: cramped ? undefined : frame.intro };
+  return step ? <AsStep {...shown} step={step} /> : <AsScreen {...shown} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,9 +4,11 @@ import { COUNT, TEXT } from '@audio-dating/contracts/limits';
 import { hobbySchema } from '@audio-dating/contracts/profileSchemas';
 import { cleanLine } from '@audio-dating/contracts/text';
 import { selectionAsync } from 'expo-haptics';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { useSectionForm } from '../../../hooks/profile/useSectionForm';
+import { useWritingRoom } from '../../../hooks/profile/useWritingRoom';
 import { ChipGroup, ListRow, TextField } from '../../ui';
 import { Announcement } from '../editing/Announcement';
 import { EditorFrame, type Step } from '../editing/EditorFrame';
@@ -22,6 +24,9 @@ export function HobbiesEditor({ step }: { step?: Step }): ReactNode {
   const picked = useWatch({ control: form.control, name: 'hobbies' }) ?? [];
   const [query, setQuery] = useState('');
   const [refusal, setRefusal] = useState<string | null>(null);
+
+  const { cramped } = useWritingRoom();
+  const search = useRef<TextInput>(null);
 
   const typed = cleanLine(query);
   const problem = typed
@@ -40,6 +45,8 @@ export function HobbiesEditor({ step }: { step?: Step }): ReactNode {
       return setRefusal(`${COUNT.hobbies} is the most. Remove one to make room for ${name}.`);
     }
     change(hobbies);
+    // The result that was pressed is about to go, and would take the keyboard's focus with it.
+    if (query) search.current?.focus();
     setQuery('');
     void selectionAsync();
   }
@@ -57,16 +64,14 @@ export function HobbiesEditor({ step }: { step?: Step }): ReactNode {
       title="Hobbies"
       intro="We pair you first with people who share yours."
       tray={
-        <HobbyTray
-          picked={picked}
-          toggle={toggle}
-          onReorder={change}
-          refusal={refusal}
-          folded={typed !== '' && !refusal}
-        />
+        (!cramped || typed === '' || refusal) && (
+          <HobbyTray picked={picked} toggle={toggle} onReorder={change} refusal={refusal} />
+        )
       }
+      onDiscard={() => setRefusal(null)}
     >
       <TextField
+        ref={search}
         hideLabel
         label="Search hobbies or add your own"
         placeholder="Search, or add your own"
@@ -77,7 +82,7 @@ export function HobbiesEditor({ step }: { step?: Step }): ReactNode {
         error={problem}
         autoCorrect={false}
         returnKeyType="done"
-        submitBehavior="submit"
+        blurOnSubmit={false}
         onSubmitEditing={() => typed && !problem && add(results[0]?.name ?? typed)}
       />
       <Announcement message={typed && !problem ? `${results.length} found` : ''} />

@@ -12,12 +12,10 @@ import type { Picker } from './HobbyChoice';
 interface HobbyTrayProps extends Picker {
   onReorder(hobbies: string[]): void;
   refusal: string | null;
-  /** Leaves the room to the keyboard and the search results. */
-  folded: boolean;
 }
 
 /** The member's picks and their count, pinned so that both stay in sight while browsing. */
-export function HobbyTray({ picked, toggle, onReorder, refusal, folded }: HobbyTrayProps): ReactNode {
+export function HobbyTray({ picked, toggle, onReorder, refusal }: HobbyTrayProps): ReactNode {
   const [reordering, setReordering] = useState(false);
   const row = useRef<ScrollView>(null);
   const shown = useRef(picked.length);
@@ -29,26 +27,26 @@ export function HobbyTray({ picked, toggle, onReorder, refusal, folded }: HobbyT
 
   return (
     <View style={styles.tray}>
-      <View style={[styles.top, folded && styles.foldedTop]}>
+      <View style={styles.top}>
         <Text variant="bodyStrong" role="status">{`${picked.length} of ${COUNT.hobbies}`}</Text>
         <View aria-hidden style={styles.meter}>
           {Array.from({ length: COUNT.hobbies }, (_, at) => (
             <View key={at} style={[styles.notch, at < picked.length && styles.filled]} />
           ))}
         </View>
-        {!folded && (
+        {picked.length > 1 && (
           <Button
             compact
             variant="link"
             label="Reorder"
-            disabled={picked.length < 2}
+
             onPress={() => setReordering(true)}
             style={styles.reorder}
           />
         )}
       </View>
       <FieldError message={refusal} />
-      {!folded && picked.length > 0 && (
+      {picked.length > 0 && (
         <ChipRow ref={row} label="Your hobbies" onContentSizeChange={showNewest}>
           {picked.map((name) => (
             <Chip
@@ -96,7 +94,7 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
   },
   top: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  foldedTop: { minHeight: 0, paddingTop: space.xs },
+
   meter: { flex: 1, flexDirection: 'row', gap: 3, overflow: 'hidden' },
   notch: { flex: 1, height: 6, borderRadius: radius.pill, backgroundColor: colors.bubble },
   filled: { backgroundColor: colors.primary },
@@ -105,6 +103,7 @@ const styles = StyleSheet.create({
     minHeight: size.control,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     borderWidth: 1,
     borderColor: colors.border,

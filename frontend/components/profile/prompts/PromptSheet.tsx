@@ -2,13 +2,14 @@ import { TEXT } from '@audio-dating/contracts/limits';
 import type { Prompt } from '@audio-dating/contracts/profile';
 import { findQuestion, questionAfter } from '@audio-dating/contracts/prompts';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import type { SectionForm } from '../../../hooks/profile/useSectionForm';
-import { textSize } from '../../../theme';
-import { Button, Sheet } from '../../ui';
+import { useWritingRoom } from '../../../hooks/profile/useWritingRoom';
+import { Button, Sheet, Text } from '../../ui';
 import { FormField } from '../editing/FormField';
 import { QuestionBrowser } from './QuestionBrowser';
 import { QuestionCard } from './QuestionCard';
+
+const ANSWER_HEIGHT = 134;
 
 interface PromptSheetProps {
   form: SectionForm;
@@ -21,6 +22,7 @@ interface PromptSheetProps {
 /** Where one prompt is written. Its question can change at any time, and the answer stays. */
 export function PromptSheet({ form, prompts, at, startBrowsing, onClose }: PromptSheetProps): ReactNode {
   const [browsing, setBrowsing] = useState(startBrowsing);
+  const { cramped, fieldHeight } = useWritingRoom();
   const { question = '', answer = '' } = prompts[at] ?? {};
   const taken = prompts.filter((_, other) => other !== at).map((prompt) => prompt.question);
 
@@ -40,11 +42,17 @@ export function PromptSheet({ form, prompts, at, startBrowsing, onClose }: Promp
         <QuestionBrowser taken={taken} onChoose={ask} />
       ) : (
         <>
-          <QuestionCard
-            question={question}
-            onAnother={() => ask(questionAfter(question, taken))}
-            onBrowse={() => setBrowsing(true)}
-          />
+          {cramped ? (
+            <Text variant="label" color="primary" numberOfLines={2}>
+              {question}
+            </Text>
+          ) : (
+            <QuestionCard
+              question={question}
+              onAnother={() => ask(questionAfter(question, taken))}
+              onBrowse={() => setBrowsing(true)}
+            />
+          )}
           <FormField
             form={form}
             name={`prompts.${at}.answer`}
@@ -55,12 +63,10 @@ export function PromptSheet({ form, prompts, at, startBrowsing, onClose }: Promp
             limit={TEXT.promptAnswer}
             multiline
             autoFocus
-            style={styles.answer}
+            style={{ height: Math.min(ANSWER_HEIGHT, fieldHeight), minHeight: 0 }}
           />
         </>
       )}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ answer: { height: textSize(134), maxHeight: 160, minHeight: 0 } });

@@ -1,5 +1,6 @@
 import { COUNT } from '@audio-dating/contracts/limits';
 import type { Prompt } from '@audio-dating/contracts/profile';
+import { QUESTION_THEMES } from '@audio-dating/contracts/promptCatalogue';
 import { findQuestion, openingQuestion, questionAfter } from '@audio-dating/contracts/prompts';
 import { cleanText } from '@audio-dating/contracts/text';
 import { useState, type ReactNode } from 'react';
@@ -7,64 +8,33 @@ import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSectionForm } from '../../../hooks/profile/useSectionForm';
 import { useMe } from '../../../hooks/useMe';
-import { colors, radius, space } from '../../../theme';
-import { Button, Card, FieldError, IconButton, Text } from '../../ui';
+import { space } from '../../../theme';
+import { Banner, Button, Chip, Text } from '../../ui';
+import { ChipRow } from '../editing/ChipRow';
 import { EditorFrame, type Step } from '../editing/EditorFrame';
 import { type Movers, SortableList } from '../editing/SortableList';
 import { useUndo } from '../editing/useUndo';
+import { AnswerCard } from './AnswerCard';
 import { PromptSheet } from './PromptSheet';
 import { QuestionCard } from './QuestionCard';
-
-interface AnswerCardProps extends Movers {
-  prompt: Prompt;
-  error?: string;
-  onEdit(): void;
-  onRemove(): void;
-}
-
-function AnswerCard({
-  prompt: { question, answer },
-  error,
-  grip,
-  arrows,
-  onEdit,
-  onRemove,
-}: AnswerCardProps): ReactNode {
-  return (
-    <Card style={[styles.card, error !== undefined && styles.refused]}>
-      <Text variant="label" color="primary">
-        {question}
-      </Text>
-      <Text variant="subheading" numberOfLines={4}>
-        {answer}
-      </Text>
-      <FieldError message={error} />
-      <View style={styles.tools}>
-        {grip}
-        {arrows}
-        <View style={styles.spacer} />
-        <IconButton icon="trash-outline" label={`Remove: ${question}`} onPress={onRemove} />
-        <IconButton icon="pencil" variant="tint" label={`Edit: ${question}`} onPress={onEdit} />
-      </View>
-    </Card>
-  );
-}
 
 export function PromptsEditor({ step }: { step?: Step }): ReactNode {
   const form = useSectionForm('prompts');
   const { control } = form;
   const list = useFieldArray({ control, name: 'prompts' });
-  const watched = useWatch({ control, name: 'prompts' }) ?? [];
-  const { errors } = useFormState({ control });
+  useWatch({ control, name: 'prompts' });
+  const { errors, isSubmitted } = useFormState({ control });
   const undo = useUndo<Prompt>('Prompt removed.', list.insert);
   const [writing, setWriting] = useState<{ at: number; browse: boolean; before?: Prompt } | null>(null);
   const { id } = useMe();
   const [dealt, setDealt] = useState(() => openingQuestion(id, []));
 
-  // The form tells of a moved or removed row a moment after the list has changed.
-  const prompts: Prompt[] = form.getValues('prompts') ?? watched;
+  // Watching redraws on each keystroke, but lags a render behind a moved or removed row, so read the form itself.
+  const prompts: Prompt[] = form.getValues('prompts') ?? [];
   const taken = prompts.map(({ question }) => question);
   const offered = taken.includes(dealt) ? questionAfter(dealt, taken) : dealt;
+
+  const refused = isSubmitted && !writing && errors.prompts !== undefined;
 
   function begin(browse: boolean): void {
     undo.forget();
@@ -105,12 +75,20 @@ export function PromptsEditor({ step }: { step?: Step }): ReactNode {
   return (
     <EditorFrame
       section="prompts"
+      onDiscard={undo.forget}
+      tray={
+        <>
+          {undo.banner}
+          {refused && (
+            <Banner tone="warning" message="Not saved yet. Edit the prompt that is marked in red." />
+          )}
+        </>
+      }
       form={form}
       step={step}
       title="Prompts"
       intro="Answer up to three. One real detail gives a date something to ask about."
     >
-      {undo.banner}
       {prompts.length > 0 && (
         <SortableList
           rows={list.fields.map((field, at) => ({ key: field.id, name: taken[at] ?? '' }))}
@@ -135,6 +113,17 @@ export function PromptsEditor({ step }: { step?: Step }): ReactNode {
             </Text>
             <Button variant="light" icon="pencil" label="Answer this one" onPress={() => begin(false)} />
           </QuestionCard>
+          <ChipRow label="Question themes">
+            {QUESTION_THEMES.map(({ icon, name }) => (
+              <Chip
+                key={name}
+                label={`${icon} ${name}`}
+                spoken={`A question from ${name}`}
+                tone={findQuestion(offered)?.theme === name ? 'tint' : 'plain'}
+                onPress={() => setDealt(questionAfter(offered, taken, name))}
+              />
+            ))}
+          </ChipRow>
         </View>
       ) : (
         <Text variant="caption" color="secondary" align="center">
@@ -155,10 +144,6 @@ export function PromptsEditor({ step }: { step?: Step }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, paddingBottom: space.sm, borderRadius: radius.sheet, overflow: 'hidden' },
-  refused: { borderColor: colors.danger },
-  tools: { flexDirection: 'row', marginLeft: -space.md, marginRight: -space.sm },
-  spacer: { flex: 1 },
   next: { gap: space.sm },
   hint: { minHeight: 44, marginBottom: space.sm },
 });
