@@ -70,8 +70,5 @@ export async function buildIfStale(build: Build): Promise<boolean> {
 }
 
 export async function buildApps(): Promise<void> {
-  const present = BUILDS.filter(({ outDir }) =>
-    ['index.html', 'index.ts'].some((file) => existsSync(join(dirname(outDir), file))),
-  );
-  await Promise.all(present.map(buildIfStale));
+  await Promise.all(BUILDS.map(buildIfStale));
 }
