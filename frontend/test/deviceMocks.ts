@@ -29,6 +29,7 @@ jest.mock('../services/serverUrl', () => ({ serverUrl: 'http://127.0.0.1:9' }));
 jest.mock('expo-audio', () => ({
   RecordingPresets: { HIGH_QUALITY: {} },
   setAudioModeAsync: jest.fn(async () => {}),
+  setIsAudioActiveAsync: jest.fn(async () => {}),
   requestRecordingPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getRecordingPermissionsAsync: jest.fn(async () => ({ granted: true })),
   useAudioRecorder: jest.fn(() => null),
@@ -60,6 +61,7 @@ jest.mock('react-native-incall-manager', () => ({
   start: jest.fn(),
   stop: jest.fn(),
   setForceSpeakerphoneOn: jest.fn(),
+  requestAudioFocus: jest.fn(async () => 'AUDIOFOCUS_REQUEST_GRANTED'),
 }));
 jest.mock('react-native-background-actions', () => ({
   start: jest.fn(async () => {}),
@@ -67,3 +69,4 @@ jest.mock('react-native-background-actions', () => ({
 }));
 jest.mock('react-native-passkeys', () => ({ isSupported: () => true }));
 jest.mock('react-native-webrtc', () => ({}));
+jest.spyOn(require('react-native').PermissionsAndroid, 'requestMultiple').mockResolvedValue({});

@@ -1,15 +1,73 @@
-import { setAudioModeAsync } from 'expo-audio';
+import { setAudioModeAsync, type AudioMode } from 'expo-audio';
 import InCallManager from 'react-native-incall-manager';
+import { callSystem } from './callSystem';
+import { createTurns } from './turns';
 import type { AudioDevice } from './types';
+
+const MODES = {
+  // Left on, recording keeps iOS's playback quiet.
+  playback: { allowsRecording: false, interruptionMode: 'doNotMix' },
+  recording: { allowsRecording: true, interruptionMode: 'doNotMix' },
+  // In any other mode, our own chime would take Android's audio focus from the call.
+  call: {
+    allowsRecording: true,
+    interruptionMode: 'mixWithOthers',
+    shouldPlayInBackground: true,
+    shouldRouteThroughEarpiece: true,
+  },
+} satisfies Record<string, Partial<AudioMode>>;
+
+/** Two libraries set up the same session, so their changes are made strictly in order. */
+const inTurn = createTurns();
+
+function setMode(use: keyof typeof MODES): Promise<void> {
+  return inTurn(() =>
+    setAudioModeAsync({
+      playsInSilentMode: true,
+      shouldPlayInBackground: false,
+      shouldRouteThroughEarpiece: false,
+      ...MODES[use],
+    }),
+  );
+}
+
+/** `false` would force the earpiece even with a headset on. Anything but a boolean picks the best route. */
+function route(speaker: boolean): void {
+  InCallManager.setForceSpeakerphoneOn((speaker || null) as boolean);
+}
 
 export const device: AudioDevice = {
   canChooseSpeaker: true,
-  prepare: (use) => setAudioModeAsync({ allowsRecording: use === 'recording', playsInSilentMode: true }),
-  openCall() {
-    InCallManager.start({ media: 'audio' });
+  askForExtras: callSystem.askForExtras,
+  prepare: setMode,
+
+  openCall({ title, onInterruption }) {
+    let open = true;
+    let speaker = false;
+    let interrupted = false;
+    const letSleep = callSystem.stayAwake(title);
+    // This fails during a cellular call, which the watch below then reports.
+    setMode('call').catch(() => {});
+    void inTurn(() => InCallManager.start({ media: 'audio' }));
+    const stopWatching = callSystem.watchInterruptions((now) => {
+      if (!open || now === interrupted) return;
+      interrupted = now;
+      // The system forgets the route during an interruption.
+      if (!now) void inTurn(() => route(speaker));
+      onInterruption(now);
+    });
+
     return {
-      setSpeaker: (on) => InCallManager.setForceSpeakerphoneOn(on),
-      close: () => InCallManager.stop(),
+      setSpeaker(on) {
+        speaker = on;
+        void inTurn(() => route(on));
+      },
+      close() {
+        open = false;
+        stopWatching();
+        letSleep();
+        void inTurn(() => InCallManager.stop());
+      },
     };
   },
 };

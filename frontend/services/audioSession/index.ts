@@ -15,6 +15,8 @@ function stopSound(): void {
 /** The one owner of the device's audio: a call, or else one recording or playback at a time. */
 export const audioSession = {
   canChooseSpeaker: device.canChooseSpeaker,
+  /** On Android, asks for Bluetooth headsets and the call's notification. Do it before a call, never during one. */
+  askForExtras: device.askForExtras,
 
   /** Stops any other sound and holds the audio for a call. Open it in the foreground, with the microphone allowed. */
   openCall(options: CallOptions): CallAudio {

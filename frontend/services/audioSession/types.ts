@@ -15,6 +15,17 @@ export interface CallAudio {
 /** What differs between a phone and a browser. */
 export interface AudioDevice {
   canChooseSpeaker: boolean;
+  /** Asks for what a call can use besides the microphone. A refusal stops nothing. */
+  askForExtras(): Promise<void>;
   prepare(use: 'playback' | 'recording'): Promise<void>;
   openCall(options: CallOptions): CallAudio;
+}
+
+/** What differs between iOS and Android. */
+export interface CallSystem {
+  askForExtras(): Promise<void>;
+  /** Keeps the microphone alive behind a locked screen. Returns the way to stop. */
+  stayAwake(title: string): () => void;
+  /** Returns the way to stop. */
+  watchInterruptions(report: (interrupted: boolean) => void): () => void;
 }
