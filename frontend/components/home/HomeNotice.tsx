@@ -7,6 +7,11 @@ import { Banner } from '../ui';
 export function HomeNotice({ open }: { open: boolean }): ReactNode {
   const notice = useLive(({ state }) => (state?.phase === 'idle' ? state.notice : null));
   const refusal = useLive((view) => view.decisionRefusal);
+  const microphoneFailed = useLive((view) => view.microphoneFailed);
+  if (microphoneFailed) {
+    const message = 'Check that it is allowed and that no other app is using it, then join again.';
+    return <Banner tone="warning" icon="mic-off" title="Your microphone didn't start" message={message} />;
+  }
   if (refusal) return <Banner icon="time" title="Your answer wasn't saved" message={refusal} />;
   if (notice === 'noMatch') return <Banner icon="sparkles" {...NO_MATCH} />;
   if (notice === 'couldNotConnect') {

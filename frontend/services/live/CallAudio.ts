@@ -17,6 +17,7 @@ export const CHIME_LEAD_MS = 200;
 
 /** Holds the microphone for exactly as long as a date or an audio room lasts. */
 export class CallAudio {
+  /** Whether the last attempt to open the microphone failed. It outlasts the call. */
   failed = false;
   private call: Call | null = null;
   private microphone: Microphone | null = null;
@@ -96,6 +97,5 @@ export class CallAudio {
     if (this.chime) clearTimeout(this.chime);
     this.chime = null;
     this.call = null;
-    this.failed = false;
   }
 }

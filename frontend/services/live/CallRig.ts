@@ -2,6 +2,7 @@ import { DATE } from '@audio-dating/contracts/limits';
 import { AudioRoute } from './AudioRoute';
 import { CallAudio } from './CallAudio';
 import { playCue } from './cues';
+import type { Line } from './Line';
 import { LineKeeper } from './LineKeeper';
 import { callIn, type LiveView, type ShownState } from './liveView';
 import { request } from './request';
@@ -15,6 +16,7 @@ export class CallRig {
   readonly audio: CallAudio;
   private readonly lines: LineKeeper;
   private claimingSeat = false;
+  private lastLine: Line | null = null;
   private lostAt: number | null = null;
   private roomId: string | null = null;
 
@@ -56,7 +58,9 @@ export class CallRig {
 
     if (this.roomId && !call) playCue('end');
     this.roomId = call?.roomId ?? null;
-    this.lostAt = call && !(connected && line) ? (this.lostAt ?? serverClock.now()) : null;
+    this.lastLine = call && (line ?? this.lastLine);
+    const lost = call && !(connected && line);
+    this.lostAt = lost ? (this.lostAt ?? this.lastLine?.heardAt ?? serverClock.now()) : null;
     return {
       lineOpen: line !== null,
       lineFailure: this.lines.failure,

@@ -1,3 +1,4 @@
+import { serverClock } from './serverClock';
 import { webRtc } from './webrtc';
 import type { Microphone, Peer } from './webrtcTypes';
 
@@ -22,6 +23,9 @@ export const OPEN_WITHIN_MS = 4000;
 export class Line {
   id: string | null = null;
   status: 'dialling' | 'open' | 'closed' = 'dialling';
+  /** When anything was last seen to arrive, by the server's clock. A failure is noticed seconds after that. */
+  heardAt: number | null = null;
+  private arrivals = 0;
   private readonly peer: Peer;
   private openTimer?: ReturnType<typeof setTimeout>;
 
@@ -38,14 +42,18 @@ export class Line {
     if (this.status !== 'closed') this.peer.setPlaying(playing);
   }
 
-  /** How loud each side is just now, from 0 to 1. */
+  /** How loud each side is just now, from 0 to 1. Asking also keeps `heardAt` up to date. */
   async levels(): Promise<SpeechLevels> {
     const levels = { you: 0, partner: 0 };
     const stats = await this.peer.connection.getStats().catch(() => null);
-    stats?.forEach(({ type, audioLevel = 0 }) => {
+    let arrivals = 0;
+    stats?.forEach(({ type, audioLevel = 0, packetsReceived = 0, responsesReceived = 0 }) => {
+      arrivals += packetsReceived + responsesReceived;
       if (type === 'media-source') levels.you = audioLevel;
       if (type === 'inbound-rtp') levels.partner = audioLevel;
     });
+    if (arrivals > this.arrivals) this.heardAt = serverClock.now();
+    this.arrivals = arrivals;
     return levels;
   }
 

@@ -60,6 +60,7 @@ export class LiveSeat {
     this.shown = this.reporting = this.decisionRefusal = null;
     clearTimeout(this.endTimer);
     this.rig.update(null, false);
+    this.rig.audio.failed = false;
     this.commands.waiting = {};
   }
 
@@ -167,6 +168,7 @@ export class LiveSeat {
 
   private async requireMicrophone(): Promise<void> {
     if (!(await askForMicrophone())) throw new ApiFailure(NO_MICROPHONE);
+    this.rig.audio.failed = false;
   }
 
   private keep(commands: Unacknowledged): void {
@@ -197,11 +199,13 @@ export class LiveSeat {
     this.leaveIfPairedAfterCancel();
     this.project();
     this.followReportSheet();
+    this.stepOutIfUnready();
     this.tellOfInterruption();
     const rig = this.rig.update(this.shown, this.connected);
 
     clearTimeout(this.endTimer);
     if (this.shown?.phase === 'onDate') {
+      this.decisionRefusal = null;
       this.endTimer = setTimeout(() => this.settle(), Math.ceil(serverClock.msUntil(this.shown.endsAt)));
     }
 
@@ -241,11 +245,15 @@ export class LiveSeat {
       else if (this.reporting === shown.dateId) this.reporting = null;
     } else if (shown?.phase === 'ended' && shown.reportSheetOpen) {
       this.reporting = shown.dateId;
-    } else if (shown?.phase === 'queued' && this.reporting) {
-      // Nobody should be put on a new date while they are still writing about the last.
-      this.commands.keep({ 'queue:leave': {} });
-      this.project();
     }
+  }
+
+  /** The server queues a member again by itself. That must not happen mid-report, or with no microphone. */
+  private stepOutIfUnready(): void {
+    if (this.shown?.phase !== 'queued' || this.shown.seat !== 'here') return;
+    if (!this.reporting && !this.rig.audio.failed) return;
+    this.commands.keep({ 'queue:leave': {} });
+    this.project();
   }
 
   private tellOfInterruption(): void {

@@ -12,6 +12,8 @@ export interface Microphone {
 export interface AudioStat {
   type: string;
   audioLevel?: number;
+  packetsReceived?: number;
+  responsesReceived?: number;
 }
 
 export interface PeerConnection {

@@ -1,0 +1,63 @@
+import { moderatorOf } from '../../backend/headless/HeadlessAccount.ts';
+import { expectAccessible, screenshot } from '../support/fixtures.ts';
+import { button, expect, expectWaiting, joinQueue, test } from './dating.ts';
+
+test('acceptance 2: without a voice intro, Join is disabled with "Add a voice intro"', async ({
+  openMember,
+}) => {
+  const { page, member } = await openMember();
+  await expect(button(page, 'Join queue')).toBeEnabled();
+  await member.ok('PATCH', '/me/profile', { voiceIntroKey: null });
+  await page.reload();
+
+  await expect(page.getByText('Happy Hour is on')).toBeVisible();
+  await expect(page.getByText('Add a voice intro').first()).toBeVisible();
+  await expect(button(page, 'Join queue')).toBeDisabled();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /^Add a voice intro/ }).click();
+  await expect(button(page, 'Start recording')).toBeVisible();
+});
+
+test('with the microphone denied, Join explains and does not queue', async ({ openMember }) => {
+  const { page, member } = await openMember({ microphone: 'denied' });
+  await button(page, 'Join queue').click();
+  await expect(button(page, 'Open Settings')).toBeVisible();
+  await expect(button(page, "I'm ready")).toHaveCount(0);
+  expect(await member.connect()).toMatchObject({ phase: 'idle' });
+});
+
+test.describe('on a schedule', () => {
+  test.use({ serverEnv: { HAPPY_HOUR: 'scheduled', SHARED_REGION: 'UTC' } });
+
+  test('Home counts down in local time, and the close reads "No more dates tonight"', async ({
+    openMember,
+    server,
+  }) => {
+    const moderator = await moderatorOf(server.url);
+    const hoursAhead = (hours: number) => new Date(Date.now() + hours * 3_600_000);
+    const schedule = (startsAt: Date, endsAt: Date) =>
+      moderator.ok('PUT', '/staff/schedules', {
+        region: 'default',
+        start: startsAt.toISOString().slice(11, 16),
+        end: endsAt.toISOString().slice(11, 16),
+        weekdays: [1, 2, 3, 4, 5, 6, 7],
+      });
+
+    await schedule(hoursAhead(-1), hoursAhead(1));
+    const timeZone = 'Asia/Kolkata';
+    const { page } = await openMember({ context: { timezoneId: timeZone } });
+    await joinQueue(page);
+    await expectWaiting(page);
+
+    const next = hoursAhead(3);
+    await schedule(next, hoursAhead(4));
+    await expect(page.getByText('No more dates tonight')).toBeVisible();
+    await expect(button(page, 'Join queue')).toBeDisabled();
+    await expect(page.getByRole('timer')).toHaveText(/^2:5\d:\d\d$/);
+    const localTime = next.toLocaleTimeString('en-GB', { timeZone, hour: 'numeric', minute: '2-digit' });
+    await expect(page.getByText(new RegExp(`^To(day|morrow) at ${localTime}$`))).toBeVisible();
+    await expect(page.getByRole('switch', { name: 'Remind me' })).toBeVisible();
+    await expectAccessible(page);
+    await screenshot(page, 'home-closed');
+  });
+});

@@ -1,0 +1,198 @@
+import type { Page } from '@playwright/test';
+import { moderatorOf } from '../../backend/headless/HeadlessAccount.ts';
+import { expectSilence, expectToHear, installAudioProbe, liveMicrophones } from '../support/audio.ts';
+import { SMALL_PHONE } from '../support/browser.ts';
+import { expectAccessible } from '../support/fixtures.ts';
+import {
+  button,
+  enlargeText,
+  expect,
+  expectOnDate,
+  expectReveal,
+  expectWaiting,
+  joinQueue,
+  test,
+} from './dating.ts';
+
+const leaveBox = (page: Page) => button(page, 'Leave').boundingBox();
+
+/** Taps Leave where a thumb would, and expects microphone and playback to be off before the tap returns. */
+async function expectLeaveToWork(page: Page) {
+  await expect(button(page, 'Leave')).toBeInViewport({ ratio: 1 });
+  await page.evaluate(() =>
+    window.addEventListener('click', () => {
+      const { liveMicrophones: count, sample } = window.audioProbe;
+      document.body.dataset.afterTap = `${count()} microphones, playing ${sample()}`;
+    }),
+  );
+  await button(page, 'Leave').click();
+  await expect(page.locator('body')).toHaveAttribute('data-after-tap', '0 microphones, playing null');
+  await expect(button(page, 'Leave')).toHaveCount(0);
+}
+
+test('Leave while live is first for the keyboard; Back does not leave; an early Reveal offers only Pass', async ({
+  startDate,
+}) => {
+  const { page, ben } = await startDate();
+  await expectToHear(page, 'high');
+  await page.goBack();
+  await expect(page.getByText('To end the call, tap Leave.')).toBeVisible();
+  expect(await liveMicrophones(page)).toBe(1);
+  expect(await page.getByRole('main').ariaSnapshot()).toMatch(/^- main:\s+- button "Leave"/);
+
+  await expectLeaveToWork(page);
+
+  expect(await ben.waitForPhase('reveal')).toMatchObject({ ending: 'theyLeft', canMatch: true });
+  await expect(page.getByText('You left in under 30 seconds, so you can only pass.')).toBeVisible();
+  await expect(button(page, 'Match')).toHaveCount(0);
+  for (const name of ['Pass', 'Report', 'Block', 'Take a break'])
+    await expect(button(page, name)).toBeEnabled();
+  await expectAccessible(page);
+  await button(page, 'Take a break').click();
+  await expect(button(page, 'Join queue')).toBeEnabled();
+});
+
+test('Leave when just paired shows no profile', async ({ openDater, makeMember }) => {
+  const [{ page }, ben] = await Promise.all([openDater(), makeMember()]);
+  ben.audio.send('never');
+  await joinQueue(page);
+  await ben.joinQueue();
+  await button(page, 'Leave').click();
+
+  await expect(button(page, 'Join queue')).toBeEnabled();
+  expect(await liveMicrophones(page)).toBe(0);
+  await ben.waitForPhase('queued', ({ notice }) => notice === 'couldNotConnect');
+  expect(ben.received('reveal:ready')).toEqual([]);
+});
+
+test('Leave keeps its place and works when muted or reconnecting; the third early leave is explained', async ({
+  openDater,
+  makeMember,
+  link,
+}) => {
+  const { page } = await openDater({ url: link.url });
+  const states = {
+    "You're muted": () => page.getByRole('switch', { name: 'Mute' }).click(),
+    'Reconnecting to them': (partner: { drop(): void }) => partner.drop(),
+    Reconnecting: () => (link.conditions.lossUp = 1),
+  };
+  await joinQueue(page);
+  for (const [status, bringAbout] of Object.entries(states)) {
+    const partner = await makeMember({ firstName: 'Ben' });
+    await partner.joinQueue();
+    await expectOnDate(page);
+    const place = await leaveBox(page);
+    await bringAbout(partner);
+    await expect(page.getByText(status, { exact: true })).toBeVisible();
+    expect(await leaveBox(page)).toEqual(place);
+    await expectLeaveToWork(page);
+    link.conditions.lossUp = 0;
+    await expectReveal(page, 'Ben');
+    await button(page, 'Pass').click();
+  }
+  await expect(page.getByText(/3 of your dates ended in under 30 seconds/)).toBeVisible();
+  await expect(page.getByRole('timer')).toHaveText(/You can be paired again in [45]:\d\d/);
+});
+
+test('Leave works on a 320-point screen at 200% text, with the report sheet open, and the note is kept', async ({
+  startDate,
+}) => {
+  const { page, ben } = await startDate({ ada: { context: { viewport: SMALL_PHONE } } });
+  await enlargeText(page);
+  await expect(button(page, 'Leave')).toBeInViewport({ ratio: 1 });
+  const place = await leaveBox(page);
+  await button(page, 'Report').click();
+  await page.getByRole('textbox').fill('Half a sentence');
+  await expectSilence(page);
+  expect(await leaveBox(page)).toEqual(place);
+  await expectAccessible(page);
+
+  await expectLeaveToWork(page);
+
+  await ben.waitForPhase('ended');
+  await expect(page.getByRole('textbox')).toHaveValue('Half a sentence');
+  expect(ben.received('reveal:ready')).toEqual([]);
+});
+
+test('Leave works offline, promises nothing, and is delivered after a restart of the app', async ({
+  startDate,
+  link,
+}) => {
+  const { page, ben } = await startDate({ ada: { url: link.url } });
+  const place = await leaveBox(page);
+  link.conditions.blackhole = true;
+  link.changeNetwork();
+  await expect(page.getByText('Leave stops your microphone at once.')).toBeVisible();
+  await expect(page.getByText('Report keeps your profile hidden.')).toHaveCount(0);
+  expect(await leaveBox(page)).toEqual(place);
+
+  await expectLeaveToWork(page);
+  await expect(page.getByRole('heading', { name: "You've left the date" })).toBeVisible();
+
+  const context = page.context();
+  await page.close();
+  link.changeNetwork();
+  link.conditions.blackhole = false;
+  expect(ben.state?.phase).toBe('onDate');
+  const restarted = await context.newPage();
+  await installAudioProbe(restarted);
+  await restarted.goto('/app/');
+  expect((await ben.waitForPhase('reveal')).ending).toBe('theyLeft');
+  await expectReveal(restarted, 'Ben');
+  expect(await restarted.evaluate(() => window.audioProbe.connections.length)).toBe(0);
+});
+
+test('closing the tab is a leave, and losing the network is a drop', async ({ startDate, link }) => {
+  const closing = await startDate();
+  const losing = await startDate({ ada: { url: link.url } });
+  link.conditions.blackhole = true;
+  await closing.page.close({ runBeforeUnload: true });
+
+  expect((await closing.ben.waitForPhase('reveal')).ending).toBe('theyLeft');
+  expect((await losing.ben.waitForPhase('reveal', undefined, 30_000)).ending).toBe('dropped');
+  link.conditions.blackhole = false;
+  await expect(losing.page.getByText(/The connection was lost/)).toBeVisible();
+  await expect(button(losing.page, 'Match')).toBeEnabled();
+});
+
+test('acceptance 10: a report ends the date, is stored as open, and the two never meet again', async ({
+  openCouple,
+  makeMember,
+  server,
+}) => {
+  const { ada, ben } = await openCouple();
+  await Promise.all([joinQueue(ada.page), joinQueue(ben.page)]);
+  await expectToHear(ben.page, 'low');
+  await button(ada.page, 'Report').click();
+  await Promise.all([expectSilence(ada.page), expectSilence(ben.page)]);
+  await ada.page.getByRole('radio', { name: /offensive/i }).click();
+  await ada.page.getByRole('button', { name: /^Submit/ }).click();
+
+  for (const { page } of [ada, ben]) {
+    await expect(page.getByRole('heading', { name: 'This date has ended' })).toBeVisible();
+    expect(await liveMicrophones(page)).toBe(0);
+  }
+  await expect(ada.page.getByText(/thank you/i)).toBeVisible();
+  await expectAccessible(ben.page);
+  const moderator = await moderatorOf(server.url);
+  await expect
+    .poll(() => moderator.ok('GET', '/staff/reports'))
+    .toMatchObject({
+      items: [
+        {
+          reporterId: ada.member.id,
+          reportedId: ben.member.id,
+          context: 'date',
+          reason: 'offensive',
+          status: 'open',
+        },
+      ],
+    });
+
+  for (const { page } of [ada, ben]) await button(page, 'Next date').click();
+  for (const { page } of [ada, ben]) await expect(page.getByText('Nobody here fits just now')).toBeVisible();
+  // Both can still be paired, so it is only each other that they are kept from.
+  await (await makeMember()).joinQueue();
+  await expectOnDate(ada.page);
+  await expectWaiting(ben.page);
+});

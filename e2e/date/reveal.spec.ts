@@ -1,0 +1,89 @@
+import type { Page } from '@playwright/test';
+import { liveMicrophones } from '../support/audio.ts';
+import { expectAccessible } from '../support/fixtures.ts';
+import { button, expect, expectReveal, expectWaiting, matchesOf, pairUp, test } from './dating.ts';
+
+test.use({ serverEnv: { DATE_SECONDS: '7', REVEAL_SECONDS: '14' } });
+
+test('acceptance 5: both press Match, and the match is in both Matches tabs', async ({ openCouple }) => {
+  const { ada, ben } = await openCouple({ ben: { context: { reducedMotion: 'reduce' } } });
+  await pairUp(ada, ben);
+  await expectReveal(ben.page, 'Ada');
+  await expect(ben.page.getByTestId('unveiling')).toHaveCount(0, { timeout: 500 });
+
+  await button(ada.page, 'Match').click();
+  await expect(ada.page.getByText(/^Saved\./)).toBeVisible();
+  await button(ben.page, 'Match').click();
+  for (const { page } of [ada, ben])
+    await expect(page.getByRole('heading', { name: "It's a match" })).toBeVisible();
+  await expectAccessible(ada.page);
+
+  await button(ada.page, 'Record first message').click();
+  await expect(button(ada.page, 'Start recording')).toBeVisible();
+  await ada.page.goto('/app/');
+  await button(ben.page, 'Take a break').click();
+  for (const [{ page }, partner] of [
+    [ada, 'Ben'],
+    [ben, 'Ada'],
+  ] as const) {
+    await page.getByRole('tab', { name: /Matches/ }).click();
+    await expect(page.getByRole('button', { name: new RegExp(`^${partner}`) })).toBeVisible();
+  }
+});
+
+test('acceptance 6: one presses Match and the other does nothing, so there is no match', async ({
+  openCouple,
+}) => {
+  const { ada, ben } = await openCouple();
+  await pairUp(ada, ben);
+  await button(ada.page, 'Match').click();
+  await expect(ada.page.getByText(/^Saved\./)).toBeVisible();
+  await expectAccessible(ben.page);
+
+  for (const { page } of [ada, ben]) await expect(page.getByText('No match this time')).toBeVisible();
+  for (const { page, member } of [ada, ben]) {
+    await expectWaiting(page);
+    expect(await matchesOf(member)).toEqual([]);
+  }
+});
+
+test('away across 0:00, the microphone stops on time and the member comes back into Reveal', async ({
+  startDate,
+  link,
+}) => {
+  const { page, ben } = await startDate({ ada: { url: link.url } });
+  link.conditions.blackhole = true;
+  await expect(page.getByRole('heading', { name: "Time's up" })).toBeVisible();
+  expect(await liveMicrophones(page)).toBe(0);
+  const { dateId } = await ben.waitForPhase('reveal');
+  link.conditions.blackhole = false;
+  await expectReveal(page, 'Ben');
+
+  await test.step('a decision made offline shows as sending, and counts once it arrives', async () => {
+    await expect(button(page, 'Match')).toBeEnabled();
+    link.conditions.blackhole = true;
+    await button(page, 'Match').click();
+    await expect(page.getByText(/^Sending/)).toBeVisible();
+    link.changeNetwork();
+    link.conditions.blackhole = false;
+    await ben.must('date:decision', { dateId, decision: 'match' });
+    await expect(page.getByRole('heading', { name: "It's a match" })).toBeVisible();
+  });
+});
+
+test('Leave works at 0:01', async ({ startDate }) => {
+  // The tap is made in the page, since a test could not aim at one second on a busy machine.
+  const prepare = (page: Page) =>
+    page.addInitScript(() => {
+      new MutationObserver(() => {
+        const bar = document.querySelector<HTMLElement>('[aria-label="Leave"]');
+        if (!bar || document.querySelector('[role="timer"]')?.textContent !== '0:01') return;
+        bar.click();
+        document.body.dataset.microphonesAfterTap = String(window.audioProbe.liveMicrophones());
+      }).observe(document, { characterData: true, childList: true, subtree: true });
+    });
+  const { page, ben } = await startDate({ ada: { prepare } });
+  await expectReveal(page, 'Ben');
+  await expect(page.locator('body')).toHaveAttribute('data-microphones-after-tap', '0');
+  expect((await ben.waitForPhase('reveal')).ending).toMatch(/theyLeft|timeout/);
+});

@@ -1,0 +1,38 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { http } from '../../services/http';
+import { runLiveClient } from '../../services/live/liveClient';
+import { scheduleReminder } from '../../services/notifications/reminders';
+import { inSeconds, pass } from '../../test/live/liveStory';
+import { readyMember, renderScreen } from '../../test/renderScreen';
+import { HomeScreen } from './HomeScreen';
+
+jest.mock('../../services/socket', () => require('../../test/live/fakeSocket'));
+jest.mock('react-native-webrtc', () => require('../../test/live/fakeWebRtc'));
+jest.mock('../../services/notifications/reminders');
+
+it('counts down, sets a reminder, and turns to Join by itself', async () => {
+  const session = { startsAt: inSeconds(90), endsAt: inSeconds(3690), nextStartsAt: inSeconds(90) };
+  jest.spyOn(http, 'get').mockImplementation(async (path) => ({
+    data:
+      path === '/me'
+        ? readyMember
+        : { ...session, open: inSeconds(0) >= session.startsAt, serverNow: inSeconds(0) },
+  }));
+  const stop = runLiveClient();
+  renderScreen(<HomeScreen />);
+  await pass(10);
+  expect(screen.getByText('1:30')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Join queue' })).toBeDisabled();
+
+  fireEvent.press(screen.getByRole('switch', { name: 'Remind me' }));
+  await pass(10);
+  expect(scheduleReminder).toHaveBeenCalledWith(
+    'happy-hour',
+    expect.objectContaining({ at: new Date(session.startsAt) }),
+  );
+
+  await pass(90_000);
+  expect(screen.getByRole('button', { name: 'Join queue' })).toBeEnabled();
+  screen.unmount();
+  stop();
+});

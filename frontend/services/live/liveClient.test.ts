@@ -1,0 +1,274 @@
+import { store } from '../../store';
+import { server } from '../../test/live/fakeSocket';
+import {
+  device,
+  heldMicrophones,
+  isSendingVoice,
+  microphones,
+  openPeers,
+  peers,
+} from '../../test/live/fakeWebRtc';
+import {
+  getPaired,
+  inSeconds,
+  never,
+  onDate,
+  pass,
+  queued,
+  refusal,
+  reveal,
+  serverSays,
+  side,
+} from '../../test/live/liveStory';
+import { audioSession } from '../audioSession';
+import { playCue } from './cues';
+import { live, runLiveClient } from './liveClient';
+import { selectLiveView } from './liveSlice';
+import { serverClock } from './serverClock';
+import { speechLevels } from './speechLevels';
+
+jest.mock('../socket', () => require('../../test/live/fakeSocket'));
+jest.mock('react-native-webrtc', () => require('../../test/live/fakeWebRtc'));
+jest.mock('./cues');
+
+const view = () => selectLiveView(store.getState());
+const dials = () => server.payloadsOf('line:dial').length;
+const commands = () => server.received.map(([event]) => event).filter((event) => event !== 'line:dial');
+
+let stop;
+async function restartApp() {
+  stop?.();
+  stop = runLiveClient();
+  await pass();
+}
+beforeEach(restartApp);
+afterEach(() => {
+  stop();
+  jest.clearAllMocks();
+});
+
+describe('the line', () => {
+  it('opens on Join, once, with no microphone', async () => {
+    await serverSays(queued());
+    await serverSays({ nobodyFits: true }, 60_000);
+    expect([dials(), openPeers().length, microphones.length]).toEqual([1, 1, 0]);
+  });
+
+  it('backs off while calls are blocked, says so, and recovers', async () => {
+    device.linesOpen = false;
+    await serverSays(queued(), 60_000);
+    expect(view().lineFailure).toBe('blocked');
+    expect(dials()).toBeLessThan(10);
+    device.linesOpen = true;
+    await pass(12_000);
+    expect(view()).toMatchObject({ lineOpen: true, lineFailure: null });
+    expect(peers.filter((peer) => peer.connectionState !== 'closed')).toHaveLength(1);
+  });
+
+  it.each([
+    ['it fails', () => peers[0].become('disconnected')],
+    ['the server no longer holds it', () => server.push({ lineId: null })],
+    ['the server stops hearing it', () => server.push({ you: side({ reconnectBy: inSeconds(13) }) })],
+  ])('is replaced during a date when %s, with the same microphone', async (_cause, fault) => {
+    await getPaired();
+    await pass(5000);
+    fault();
+    await pass(100);
+    expect(openPeers()).toEqual([peers[1]]);
+    expect([isSendingVoice(), microphones.length]).toEqual([true, 1]);
+  });
+
+  it('is left to the device that holds the seat until "Continue here"', async () => {
+    await serverSays({ ...onDate(), seat: 'elsewhere', lineId: 'theirs' }, 1000);
+    expect([dials(), microphones.length]).toEqual([0, 0]);
+    await live.continueHere();
+    await pass(250);
+    expect(isSendingVoice()).toBe(true);
+    await serverSays({ seat: 'elsewhere', lineId: 'theirs' }, 1000);
+    expect([dials(), heldMicrophones().length, openPeers().length]).toEqual([1, 0, 0]);
+  });
+});
+
+describe('the microphone', () => {
+  it('follows the chime', async () => {
+    await serverSays(queued());
+    await serverSays(onDate(), 150);
+    expect(playCue).toHaveBeenCalledWith('start');
+    expect(isSendingVoice()).toBe(false);
+    await pass(50);
+    expect(isSendingVoice()).toBe(true);
+  });
+
+  it('sends silence at once when muted, even offline, and the server is told later', async () => {
+    await getPaired();
+    server.setConnected(false);
+    live.setMuted(true);
+    expect(openPeers()[0].sender.track.enabled).toBe(false);
+    server.answers['date:status'] = never;
+    server.setConnected(true);
+    expect(isSendingVoice()).toBe(false);
+    expect(server.payloadsOf('date:status')).toEqual([{ dateId: 'date', muted: true, interrupted: false }]);
+  });
+
+  it('stops at 0:00 with no word from the server', async () => {
+    await getPaired();
+    server.setConnected(false);
+    await pass(179_000);
+    expect(isSendingVoice()).toBe(true);
+    await pass(1000);
+    expect([heldMicrophones().length, view().state.phase]).toEqual([0, 'wrapping']);
+  });
+
+  it('is given back if it arrives after the member has left', async () => {
+    await serverSays(queued());
+    server.answers['date:leave'] = never;
+    server.push(onDate());
+    live.leaveDate();
+    await pass(1000);
+    expect([microphones.length, heldMicrophones().length]).toEqual([1, 0]);
+  });
+
+  it('that fails takes the member out of the queue, so that it does not cost others their dates', async () => {
+    device.microphoneWorks = false;
+    await getPaired();
+    expect(view().microphoneFailed).toBe(true);
+    server.answers['queue:leave'] = never;
+    await serverSays({ ...queued(), notice: 'couldNotConnect' });
+    expect(commands()).toEqual(['queue:leave']);
+    expect(view().microphoneFailed).toBe(true);
+  });
+
+  it('tells the partner of a phone call, which is not a hang-up', async () => {
+    const openCall = jest.spyOn(audioSession, 'openCall');
+    await getPaired();
+    server.answers['date:status'] = ({ interrupted }) => (
+      server.push({ you: side({ interrupted }) }),
+      { ok: true }
+    );
+    for (const interrupted of [true, false]) {
+      openCall.mock.calls[0][0].onInterruption(interrupted);
+      await pass();
+      expect(server.state.you.interrupted).toBe(interrupted);
+    }
+    expect(commands()).toEqual(['date:status', 'date:status']);
+  });
+});
+
+describe('Leave', () => {
+  it('stops microphone and playback before the server is told', async () => {
+    await getPaired();
+    let asSent;
+    jest.spyOn(server.received, 'push').mockImplementation(([event]) => {
+      asSent = { event, microphones: heldMicrophones().length, playing: peers[0].receiver.track.enabled };
+    });
+    server.answers['date:leave'] = never;
+    live.leaveDate();
+    expect(asSent).toEqual({ event: 'date:leave', microphones: 0, playing: false });
+    expect([heldMicrophones().length, view().state.phase]).toEqual([0, 'wrapping']);
+  });
+
+  it('is kept across a restart and retried, and the date never comes back meanwhile', async () => {
+    await getPaired();
+    server.setConnected(false);
+    live.leaveDate();
+    await restartApp();
+    server.answers['date:leave'] = () => refusal('unavailable');
+    server.setConnected(true);
+    await pass(2000);
+    expect(server.payloadsOf('date:leave').length).toBeGreaterThan(1);
+    expect([view().state.phase, microphones.length, dials()]).toEqual(['wrapping', 1, 1]);
+
+    server.answers['date:leave'] = () => (server.push(reveal()), { ok: true });
+    await pass(1000);
+    server.received = [];
+    await restartApp();
+    expect([view().state.phase, commands()]).toEqual(['reveal', []]);
+  });
+
+  it('does not touch the next date when it arrives late', async () => {
+    await getPaired();
+    server.setConnected(false);
+    live.leaveDate();
+    server.push(onDate('next'));
+    server.answers['date:leave'] = never;
+    server.setConnected(true);
+    await pass(250);
+    expect(server.payloadsOf('date:leave')).toEqual([{ dateId: 'date' }]);
+    expect(view().state).toMatchObject({ phase: 'onDate', dateId: 'next' });
+  });
+
+  it('follows word of an open report sheet, so that it shows no profile', async () => {
+    await getPaired();
+    server.setConnected(false);
+    live.openReport();
+    expect([isSendingVoice(), peers[0].receiver.track.enabled]).toEqual([false, false]);
+    live.leaveDate();
+    server.setConnected(true);
+    expect(commands()).toEqual(['date:reportSheet', 'date:leave']);
+    expect(view().reporting).toBe('date');
+  });
+
+  it('is what a Cancel becomes when it crosses a pairing, and the microphone never opens', async () => {
+    await serverSays(queued());
+    server.setConnected(false);
+    live.takeBreak();
+    expect(view().state.phase).toBe('idle');
+    server.push(onDate());
+    server.answers['date:leave'] = () => (server.push({ phase: 'idle', notice: null }), { ok: true });
+    server.setConnected(true);
+    await pass(1000);
+    expect(server.payloadsOf('date:leave')).toEqual([{ dateId: 'date' }]);
+    expect([view().state.phase, microphones.length]).toEqual(['idle', 0]);
+  });
+
+  it('ends an audio room at once too', async () => {
+    await serverSays({ phase: 'inRoom', roomId: 'room', you: side(), partner: null }, 250);
+    expect(isSendingVoice()).toBe(true);
+    server.setConnected(false);
+    live.leaveRoom();
+    expect([heldMicrophones().length, view().state.phase]).toEqual([0, 'idle']);
+    server.setConnected(true);
+    expect(server.payloadsOf('room:leave')).toEqual([{ roomId: 'room' }]);
+  });
+});
+
+describe('a report', () => {
+  it('made offline ends the date here for good, and no Reveal is shown', async () => {
+    await getPaired();
+    server.setConnected(false);
+    live.openReport();
+    live.cutOff('date');
+    expect(heldMicrophones()).toEqual([]);
+    await restartApp();
+    server.push(reveal());
+    server.setConnected(true);
+    expect(view().state.phase).toBe('ended');
+    expect(JSON.stringify(view())).not.toContain('Ben');
+  });
+
+  it('that is still being written keeps the member out of the next date', async () => {
+    await serverSays(reveal());
+    live.openReport();
+    server.answers['queue:leave'] = never;
+    await serverSays(queued(), 1000);
+    expect([commands(), view().reporting, dials()]).toEqual([['queue:leave'], 'date', 0]);
+  });
+});
+
+it('keeps speech levels out of the store', async () => {
+  await getPaired();
+  await pass(5000);
+  const before = store.getState();
+  await pass(5000);
+  expect(speechLevels.partner.get()).toBe(1);
+  expect(store.getState()).toBe(before);
+});
+
+it("keeps the server's time through a changed device clock and a delayed state", async () => {
+  await serverSays(onDate());
+  const { endsAt, serverNow } = server.state;
+  await pass(10_000);
+  jest.setSystemTime(Date.now() + 600_000);
+  serverClock.sync(serverNow);
+  expect(serverClock.msUntil(endsAt)).toBe(170_000);
+});

@@ -1,0 +1,44 @@
+/** Stands in for react-native-webrtc, so that the phone's own twin is what the tests run. */
+export const peers = [];
+export const microphones = [];
+
+/** What the next lines and microphones do. */
+export const device = { linesOpen: true, microphoneWorks: true };
+
+export class RTCPeerConnection {
+  connectionState = 'new';
+  sender = { track: null, replaceTrack: async (track) => void (this.sender.track = track) };
+  receiver = { track: { enabled: true } };
+
+  constructor() {
+    peers.push(this);
+  }
+
+  addTransceiver = () => this;
+  createOffer = async () => ({ sdp: 'offer' });
+  setLocalDescription = async () => {};
+  setRemoteDescription = async () => device.linesOpen && this.become('connected');
+  getStats = async () => new Map([['in', { type: 'inbound-rtp', audioLevel: 0.3 }]]);
+  close = () => (this.connectionState = 'closed');
+
+  become(state) {
+    this.connectionState = state;
+    this.onconnectionstatechange();
+  }
+}
+
+export const mediaDevices = {
+  async getUserMedia() {
+    if (!device.microphoneWorks) throw new Error('In use');
+    const track = { enabled: true, released: false, stop() {} };
+    microphones.push(track);
+    return { getAudioTracks: () => [track], release: () => (track.released = true) };
+  },
+};
+
+export const openPeers = () => peers.filter((peer) => peer.connectionState === 'connected');
+export const heldMicrophones = () => microphones.filter((track) => !track.released);
+
+/** Whether a live, unmuted microphone is on an open line. */
+export const isSendingVoice = () =>
+  openPeers().some(({ sender: { track } }) => track?.enabled && !track.released);
