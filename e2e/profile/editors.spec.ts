@@ -291,3 +291,26 @@ test('photos are added, reordered and removed, and the voice intro is replaced',
   await button(page, 'Back').click();
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
+
+test('onboarding saves the steps that are answered and skips the rest', async ({ openMember }) => {
+  const { page, member } = await openMember();
+  // Onboarding resumes at the step that the device remembers.
+  await page.evaluate(
+    (key) => localStorage.setItem(key, '"hobbies"'),
+    `account.${member.token.slice(-10)}.onboarding`,
+  );
+  await page.reload();
+  await page.getByRole('checkbox', { name: 'Hiking' }).click();
+  await screenshot(page, 'step-hobbies');
+  await button(page, 'Continue').click();
+  await expect(button(page, 'Answer this one')).toBeVisible();
+  await screenshot(page, 'step-prompts');
+  await button(page, 'Skip').click();
+  await page.getByRole('textbox', { name: 'What matters to me' }).fill('Time together.');
+  await expectAccessible(page);
+  await screenshot(page, 'step-matters');
+  await button(page, 'Continue').click();
+  await expect(button(page, /^Answer a prompt/)).toBeVisible();
+  await screenshot(page, 'home-nudge');
+  await expectSaved(member, { hobbies: ['Hiking'], prompts: [], whatMatters: 'Time together.' });
+});
