@@ -34,7 +34,7 @@ export class HeadlessAccount {
     const response = await fetch(new URL(path, this.url), {
       method: method.toUpperCase(),
       headers: {
-        // A signed URL carries its own proof, and may point at the storage service.
+        // A whole URL is a signed one, which has to work without the token.
         ...(this.token && !URL.canParse(path) && { authorization: `Bearer ${this.token}` }),
         ...(body !== undefined && { 'content-type': contentType }),
       },
@@ -75,7 +75,9 @@ export class HeadlessAccount {
       kind,
       contentType,
     });
-    await this.ok('PUT', target.url, bytes, contentType);
+    // The URL names the server's public address, which may not lead to it from here.
+    const { pathname, search } = new URL(target.url);
+    await this.ok('PUT', pathname + search, bytes, contentType);
     return target.key;
   }
 

@@ -39,7 +39,8 @@ export class HeadlessLine {
 
   constructor(readonly types: PayloadTypes = { opus: 111, red: null }) {
     this.connection = new AudioConnection(
-      { bindAddress: '127.0.0.1' },
+      // On Windows the server's end of a line is not on loopback, and cannot be reached from there.
+      process.platform === 'win32' ? {} : { bindAddress: '127.0.0.1' },
       { mid: '0', opus: types.opus, ssrc: this.ssrc },
       {
         onOpen: () => (this.status = 'open'),

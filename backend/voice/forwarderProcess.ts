@@ -1,7 +1,7 @@
 import { BadOffer } from './forwarder.ts';
 import { openMediaPort } from './mediaPort.ts';
 import type { Command, ListenOptions, Report, Result } from './messages.ts';
-import { Switchboard } from './Switchboard.ts';
+import { Exchange } from './Exchange.ts';
 
 function report(message: Report): void {
   process.send?.(message);
@@ -11,27 +11,27 @@ function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
 
-function carryOut(switchboard: Switchboard, command: Command): Result {
+function carryOut(exchange: Exchange, command: Command): Result {
   switch (command.type) {
     case 'dial':
       try {
-        return { sdp: switchboard.dial(command.lineId, command.sdp) };
+        return { sdp: exchange.dial(command.lineId, command.sdp) };
       } catch (error) {
         return { failure: { message: messageOf(error), badOffer: error instanceof BadOffer } };
       }
     case 'stats':
-      return { stats: switchboard.stats() };
+      return { stats: exchange.stats() };
     case 'join':
-      switchboard.join(command.lineId, command.otherLineId, command.forMs);
+      exchange.join(command.lineId, command.otherLineId, command.forMs);
       return {};
     case 'part':
-      switchboard.part(command.lineId);
+      exchange.part(command.lineId);
       return {};
     case 'mute':
-      switchboard.mute(command.lineId, command.muted);
+      exchange.mute(command.lineId, command.muted);
       return {};
     case 'close':
-      switchboard.close(command.lineId);
+      exchange.close(command.lineId);
       return {};
   }
 }
@@ -48,9 +48,9 @@ process.on('SIGINT', () => {});
 
 try {
   const mediaPort = await openMediaPort(JSON.parse(process.argv[2] ?? '') as ListenOptions);
-  const switchboard = new Switchboard(mediaPort, (event) => report({ type: 'event', event }));
+  const exchange = new Exchange(mediaPort, (event) => report({ type: 'event', event }));
   process.on('message', (command: Command) =>
-    report({ type: 'result', result: carryOut(switchboard, command) }),
+    report({ type: 'result', result: carryOut(exchange, command) }),
   );
   report({ type: 'ready', port: mediaPort.port });
 } catch (error) {

@@ -5,7 +5,7 @@ import type { MediaPort } from './mediaPort.ts';
 const WATCH_EVERY_MS = 200;
 
 /** All lines of the forwarder's process. Packets are sent on this same thread, so a command is in force on return. */
-export class Switchboard {
+export class Exchange {
   private readonly lines = new Map<string, Line>();
   private readonly owner: LineOwner;
   private forwardedPackets = 0;
