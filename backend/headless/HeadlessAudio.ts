@@ -56,6 +56,9 @@ export class HeadlessAudio {
       this.line?.talk((frameIndex) => this.voice(frameIndex));
     } else this.line?.hush();
 
+    // The server has let go of a line that was still opening, so it never will.
+    if (this.line?.status === 'dialling' && this.line.id && this.line.id !== state.lineId) this.line.close();
+
     const needsLine = inCall || (here && state.phase === 'queued');
     const hasLine = this.line?.status === 'open' && this.line.id === state.lineId;
     // A failure is retried by `replaceLine`, and shows in a story as the line that never came.

@@ -2,6 +2,7 @@ import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { PERSONAS } from '../../demo/personas/personas.ts';
 import { startDemo } from '../../demo/startDemo.ts';
 import { HeadlessMember } from '../../headless/HeadlessMember.ts';
+import { until } from '../../headless/until.ts';
 import { AudioRoom } from '../../models/AudioRoom.ts';
 import { BlindDate } from '../../models/BlindDate.ts';
 import { Profile } from '../../models/Profile.ts';
@@ -39,9 +40,8 @@ async function leaveForReveal(member: HeadlessMember, dateId: string) {
 describe('with the demo on', () => {
   beforeAll(async () => {
     server = await startTestServer({ DEMO: 'on' });
-    await expect
-      .poll(() => Profile.countDocuments({ listed: true }), { timeout: 80_000 })
-      .toBe(PERSONAS.length);
+    const made = async () => (await Profile.countDocuments({ listed: true })) === PERSONAS.length;
+    await until(made, 'the sample members', 80_000);
   });
   afterAll(() => server.stop());
 
