@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { CrashGuard } from '../components/app/CrashGuard';
 import type { Stage } from '../hooks/useStage';
 import { RestrictedScreen } from '../screens/account/RestrictedScreen';
 import { AgeRefusedScreen } from '../screens/onboarding/AgeRefusedScreen';
@@ -37,11 +38,15 @@ const theme: Theme = {
   colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.surface },
 };
 
+function guarded({ children }: { children: ReactNode }): ReactElement {
+  return <CrashGuard>{children}</CrashGuard>;
+}
+
 const Stack = createNativeStackNavigator();
 
 export function RootNavigator({ stage }: { stage: Stage }): ReactNode {
   const stack = (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guarded}>
       {Object.entries(SCREENS[stage]).map(([name, screen]) => (
         <Stack.Screen key={name} navigationKey={stage} name={name} component={screen as () => ReactNode} />
       ))}

@@ -16,12 +16,12 @@ export function MicrophoneDenied({ onRetry }: { onRetry(): void }): ReactNode {
         title="The microphone is off"
         message="Audio Dating needs your microphone for your voice intro, voice messages and dates. Allow it in Settings."
       />
-      {stepsShown && <Banner title="Allow it in your browser" message={BROWSER_STEPS} />}
       <Button
         label="Open Settings"
         icon="settings-outline"
         onPress={openSystemSettings ?? (() => setStepsShown(true))}
       />
+      {stepsShown && <Banner title="Allow it in your browser" message={BROWSER_STEPS} />}
       <Button label="Try again" variant="link" onPress={onRetry} />
     </View>
   );

@@ -88,7 +88,7 @@ export function AgeRangeStep({ onDone }: StepProps): ReactNode {
   );
   return (
     <StepLayout
-      title="What ages are you open to?"
+      title="Which ages suit you?"
       subtitle="You will only meet people in this range. You can change it later."
       footer={<Continue step={step} />}
     >

@@ -43,9 +43,9 @@ function Speaker({ x, y, ground, hair }: { x: number; y: number; ground: string;
 export function WelcomePicture(): ReactNode {
   const { height } = useWindowDimensions();
   return (
-    <View aria-hidden style={[styles.frame, { height: Math.min(270, Math.max(120, height - 560)) }]}>
+    <View aria-hidden style={[styles.frame, { height: Math.min(290, Math.max(120, height - 554)) }]}>
       <LinearGradient {...gradients.hero} style={styles.picture}>
-        <Svg width="100%" height="100%" viewBox="0 0 350 240" preserveAspectRatio="xMidYMid slice">
+        <Svg width="100%" height="100%" viewBox="0 -25 350 290" preserveAspectRatio="xMidYMid slice">
           <Defs>
             <ClipPath id="welcome-face">
               <Circle r={44} />
@@ -72,8 +72,8 @@ export function WelcomePicture(): ReactNode {
               />
             );
           })}
-          <Path d={HEART} transform="translate(216 58) rotate(14) scale(1.2)" fill={colors.onPrimary} />
-          <Path d={HEART} transform="translate(142 186) rotate(-12) scale(0.8)" fill={colors.pink} />
+          <Path d={HEART} transform="translate(212 68) rotate(14) scale(1.2)" fill={colors.onPrimary} />
+          <Path d={HEART} transform="translate(140 176) rotate(-12) scale(0.8)" fill={colors.pink} />
         </Svg>
       </LinearGradient>
     </View>

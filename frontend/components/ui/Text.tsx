@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { colors, typography, type ColorName, type TextVariant } from '../../theme';
 
 export interface TextProps extends NativeTextProps {
@@ -23,7 +23,10 @@ export function Text({
     <NativeText
       {...heading}
       {...rest}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[styles.text, typography[variant], { color: colors[color], textAlign: align }, style]}
     />
   );
 }
+
+// Without this a browser lets one long word push a row wider than the screen.
+const styles = StyleSheet.create({ text: { minWidth: 0, maxWidth: '100%' } });

@@ -5,6 +5,7 @@ import { createSignal } from '../../services/signal';
 import { colors, radius, shadows, space } from '../../theme';
 import type { Action } from './Banner';
 import { Button } from './Button';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const SHOWN_MS = { plain: 4000, withAction: 10_000 };
@@ -39,15 +40,19 @@ export function ToastHost(): ReactNode {
             {toast.message}
           </Text>
           {toast.action && (
-            <Button
-              compact
-              variant="light"
-              label={toast.action.label}
-              onPress={() => {
-                hideToast();
-                toast.action?.onPress();
-              }}
-            />
+            <View style={styles.actions}>
+              <Button
+                compact
+                variant="light"
+                style={styles.action}
+                label={toast.action.label}
+                onPress={() => {
+                  hideToast();
+                  toast.action?.onPress();
+                }}
+              />
+              <IconButton variant="glass" icon="close" label="Dismiss" onPress={hideToast} />
+            </View>
           )}
         </View>
       )}
@@ -69,6 +74,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.dark,
   },
+  actions: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: space.sm },
+  action: { flexShrink: 1 },
   untouchable: { pointerEvents: 'none' },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

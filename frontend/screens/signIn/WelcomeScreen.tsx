@@ -43,8 +43,7 @@ export function WelcomeScreen(): ReactNode {
           Talk first. See later.
         </Text>
         <Text color="secondary">
-          Three-minute voice dates for people who want something real. Profiles stay hidden until the date
-          ends.
+          Three-minute voice dates for people who want something real. Profiles come after.
         </Text>
       </View>
       <View style={styles.form}>
