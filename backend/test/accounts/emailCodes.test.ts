@@ -1,7 +1,8 @@
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { HeadlessAccount } from '../../headless/HeadlessAccount.ts';
 import { EmailCode } from '../../models/EmailCode.ts';
 import { User } from '../../models/User.ts';
+import { authOptions, redeemCode, requestCode } from '../../services/accounts/emailCodes.ts';
 import { PRODUCTION } from '../support/testEnv.ts';
 import { startTestServer, type TestServer } from '../support/testServer.ts';
 import { startMailbox } from './mailbox.ts';
@@ -141,6 +142,18 @@ describe("local mode's fixed code", () => {
     expect((await verify()).status).toBe(400);
     await visitor.ok('POST', '/auth/otp/request', { email: 'eve@example.test' });
     expect([(await verify()).status, (await verify()).status]).toEqual([200, 400]);
+  });
+
+  it('gives way to a printed code once the server listens beyond loopback', async () => {
+    const ctx = { ...server.ctx, settings: { ...server.ctx.settings, demo: true, loopbackOnly: false } };
+    const terminal = vi.spyOn(process.stdout, 'write').mockReturnValue(true);
+    await requestCode(ctx, 'fay@example.test');
+    const printed = terminal.mock.calls.join().match(/fay@example.test: (\d{6})/)![1];
+    terminal.mockRestore();
+
+    expect(authOptions(ctx)).toMatchObject({ fixedCode: false, demo: false });
+    await expect(redeemCode(ctx, 'fay@example.test', '000000')).rejects.toMatchObject({ code: 'code_wrong' });
+    await expect(redeemCode(ctx, 'fay@example.test', printed)).resolves.toBeUndefined();
   });
 
   it('lets many sign in as the moderator at once, to one account', async () => {

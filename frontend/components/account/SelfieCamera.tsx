@@ -51,7 +51,7 @@ export function SelfieCamera({ poses, onDone, onFailure, onCancel }: SelfieCamer
   return (
     <StepLayout
       title={INSTRUCTIONS[pose]}
-      subtitle={`Photo ${index + 1} of ${poses.length}. Hold the pose.`}
+      subtitle={poses.length > 1 ? `Photo ${index + 1} of ${poses.length}. Hold the pose.` : 'Hold still.'}
       footer={<Button label="Cancel" variant="neutral" onPress={onCancel} />}
     >
       <Text aria-live="assertive" style={styles.spoken}>

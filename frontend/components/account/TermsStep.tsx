@@ -26,7 +26,7 @@ export function TermsStep({ onDone }: StepProps): ReactNode {
         <>
           <FieldError message={accepting.error?.message} />
           <Text variant="caption" color="secondary" align="center">
-            You accept the terms and privacy page by agreeing.
+            By agreeing, you accept the terms and privacy page.
           </Text>
           <Button
             label="I agree"

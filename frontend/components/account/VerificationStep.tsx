@@ -9,6 +9,7 @@ import { StepLayout, type StepProps } from '../onboarding/StepLayout';
 import { Banner, Button, Dialog, LoadingState } from '../ui';
 import { PointList, type Point } from './PointList';
 import { SelfieCamera } from './SelfieCamera';
+import { TurnsPicture } from './TurnsPicture';
 import { VerificationOutcome } from './VerificationOutcome';
 
 const HOW_IT_WORKS: Point[] = [
@@ -144,6 +145,7 @@ export function VerificationStep({ onDone }: StepProps): ReactNode {
           message="Check that your profile photos clearly show you, then try again. A moderator will look again."
         />
       )}
+      <TurnsPicture />
       <PointList points={HOW_IT_WORKS} />
       <Button label="I can't do this check" variant="tint" compact onPress={() => setAsking(true)} />
       <Dialog

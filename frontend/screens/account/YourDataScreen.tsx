@@ -28,11 +28,12 @@ export function YourDataScreen(): ReactNode {
       }
     >
       <Text level={2} variant="heading">
-        One zip file, with
+        What the download holds
       </Text>
       <PointList points={CONTENTS} />
       <Text color="secondary">
-        It leaves out other people's messages and choices, and who your blind dates were with.
+        It is one zip file. It leaves out other people's messages and choices, and who your blind dates were
+        with.
       </Text>
     </Screen>
   );
