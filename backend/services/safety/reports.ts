@@ -13,6 +13,10 @@ import { forgetClosedReports, limitEvidence } from './forgetSafety.ts';
 import { suspendIfOftenReported } from './standing.ts';
 import { type Subject, subjectOfReport } from './subjects.ts';
 
+async function isGone(userId: string): Promise<boolean> {
+  return !(await User.exists({ _id: userId, status: { $ne: 'deleted' } }));
+}
+
 /** The id of the member's one open report against the subject, made now if there is none. */
 async function openReport(
   ctx: Context,
@@ -66,7 +70,7 @@ async function addEntry(
     { $setOnInsert: { reportId, context, reason, note: note || null, date, evidence, createdAt } },
     { upsert: true },
   );
-  if (await User.exists({ _id: subject.memberId, status: 'deleted' })) await limitEvidence(ctx, [reportId]);
+  if (await isGone(subject.memberId)) await limitEvidence(ctx, [reportId]);
   // A moderator may have closed the report while this was on its way.
   if (!(await Report.exists({ _id: reportId, status: 'open' }))) await dropEvidence(ctx, [reportId]);
 }
@@ -100,5 +104,5 @@ export async function closeReports(
   const ids = await Report.distinct('_id', { reportedId: memberId, status: 'open' });
   await Report.updateMany({ _id: { $in: ids } }, { status });
   await dropEvidence(ctx, ids);
-  if (await User.exists({ _id: memberId, status: 'deleted' })) await forgetClosedReports(ctx, memberId);
+  if (await isGone(memberId)) await forgetClosedReports(ctx, memberId);
 }

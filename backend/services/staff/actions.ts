@@ -67,7 +67,8 @@ function plan(ctx: Context, situation: Situation, request: MemberAction): () => 
     case 'clearScam': {
       const scamWarning = request.action === 'confirmScam';
       if (!profile) throw notFound('profile');
-      if (profile.scamWarning === scamWarning) refuse(`The scam warning is already ${scamWarning ? 'on' : 'off'}.`);
+      if (profile.scamWarning === scamWarning)
+        refuse(`The scam warning is already ${scamWarning ? 'on' : 'off'}.`);
       return async () => {
         await Profile.updateOne({ _id: memberId }, { scamWarning });
         await closeFlags(memberId, { kind: 'scam' });
@@ -80,7 +81,8 @@ function plan(ctx: Context, situation: Situation, request: MemberAction): () => 
     case 'removePhoto':
     case 'removeVoiceIntro':
     case 'removeText': {
-      const patch = (profile && withoutContent(profile, request)) ?? refuse('That is no longer on the profile.');
+      const patch =
+        (profile && withoutContent(profile, request)) ?? refuse('That is no longer on the profile.');
       return async () => {
         await updateProfile(ctx, memberId, patch);
         ctx.notify.send(memberId, 'account:changed', {});
@@ -102,9 +104,10 @@ export async function actOnMember(
   memberId: string,
   request: MemberActionRequest,
 ): Promise<void> {
-  if (memberId === staffId) throw new Refusal(403, 'own_case', 'Another moderator must decide your own case.');
+  if (memberId === staffId)
+    throw new Refusal(403, 'own_case', 'Another moderator must decide your own case.');
   const user = await User.findById(memberId, 'notice').lean();
-  if (!user) throw notFound('member');
+  if (!user && !(await Report.exists({ reportedId: memberId }))) throw notFound('member');
   const { version, autoSuspended } = await Case.findByIdAndUpdate(
     memberId,
     { $inc: { version: 0 } },
@@ -120,7 +123,7 @@ export async function actOnMember(
     Report.exists({ reportedId: memberId, status: 'open' }),
     Flag.exists({ memberId, open: true }),
   ]);
-  const kind = user.notice?.kind;
+  const kind = user?.notice?.kind;
   const restriction = !kind || kind === 'warned' || autoSuspended ? null : kind;
   const situation = { memberId, restriction, autoSuspended, profile };
   const work = plan(ctx, { ...situation, hasOpenReports: !!report, hasOpenFlags: !!flag }, request);

@@ -26,7 +26,9 @@ const startingWith = (text: string): { $gte: string; $lt: string } => ({ $gte: t
 /** Members whose first name or email address starts with the text, or whose id it is. The newest come first. */
 export async function searchMembers(text: string, offset: number): Promise<Page<MemberSummary>> {
   const typed = text.toLowerCase();
-  const named = text ? await Profile.distinct('_id', { firstName: startingWith(text) }).collation(LOOSELY) : [];
+  const named = text
+    ? await Profile.distinct('_id', { firstName: startingWith(text) }).collation(LOOSELY)
+    : [];
   const query = User.find({
     status: { $ne: 'deleted' },
     $or: [{ _id: { $in: [...named, typed] } }, { authId: startingWith(typed) }],
@@ -45,17 +47,21 @@ export async function memberCase(ctx: Context, memberId: string): Promise<Member
     loadMembers([memberId]),
     Profile.findById(memberId).lean(),
     Report.find({ reportedId: memberId, status: 'open' }).sort({ createdAt: -1 }).limit(SHOWN).lean(),
-    Report.find({ reportedId: memberId, status: { $ne: 'open' } }).sort({ createdAt: -1 }).limit(SHOWN).lean(),
+    Report.find({ reportedId: memberId, status: { $ne: 'open' } })
+      .sort({ createdAt: -1 })
+      .limit(SHOWN)
+      .lean(),
     Flag.find({ memberId, open: true }).sort({ createdAt: -1 }).limit(SHOWN).lean(),
     AuditEntry.find({ memberId }).sort({ at: -1 }).limit(SHOWN).lean(),
   ]);
-  if (!user) throw notFound('member');
+  // A thread can be reported after its other member has been erased.
+  if (!user && open.length === 0) throw notFound('member');
   return {
     member: member(memberId),
     version,
-    age: user.birthDate ? ageAt(user.birthDate, ctx.clock.now()) : null,
+    age: user?.birthDate ? ageAt(user.birthDate, ctx.clock.now()) : null,
     city: profile?.city ?? null,
-    notice: user.notice && { kind: user.notice.kind, reason: user.notice.reason },
+    notice: user?.notice ? { kind: user.notice.kind, reason: user.notice.reason } : null,
     profile: profile && copyOf(profile),
     reports: await toStaffReports([...open, ...closed]),
     flags: flags.map(toStaffFlag),

@@ -1,0 +1,106 @@
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+import { makeVoice, makeWav } from '../../headless/sampleMedia.ts';
+import { ffmpeg } from '../../services/media/convert/ffmpeg.ts';
+import { convert } from '../../services/media/convert/pool.ts';
+
+const photo = (bytes: Uint8Array) => convert('photo', async () => bytes);
+const voice = (bytes: Uint8Array) => convert('voiceIntro', async () => bytes);
+const tone = (seconds: number, level: number) =>
+  makeWav(seconds, 8000, (time) => level * Math.sin(2000 * time));
+const plain = (width: number, height: number, background = 'blue') =>
+  sharp({ create: { width, height, channels: 4, background } });
+
+async function pixelAt(image: Uint8Array | undefined, left: number, top: number) {
+  const pixel = await sharp(image).extract({ left, top, width: 1, height: 1 }).raw().toBuffer();
+  return [...pixel].map((value) => Math.round(value / 255));
+}
+
+async function decoded(recording: Uint8Array | undefined) {
+  const pcm = await ffmpeg(recording!, [], ['-f', 's16le', '-ar', '8000']);
+  return new Int16Array(pcm!.slice().buffer);
+}
+
+describe('photos', () => {
+  test("a phone's sideways photo is turned upright, made smaller, and loses its position", async () => {
+    const corner = await plain(400, 400, 'red').png().toBuffer();
+    const sideways = await plain(3200, 2400)
+      .composite([{ input: corner, left: 0, top: 0 }])
+      .withMetadata({ orientation: 6 })
+      .withExifMerge({ IFD0: { Artist: 'A private name' }, IFD3: { GPSLatitude: '51/1 30/1 3230/100' } })
+      .jpeg()
+      .toBuffer();
+    const { files, preview } = await photo(sideways);
+    const { format, width, height, exif } = await sharp(files.full).metadata();
+    expect([format, width, height, exif]).toEqual(['jpeg', 1200, 1600, undefined]);
+    expect(await pixelAt(files.full, 1150, 50)).toEqual([1, 0, 0]);
+    expect((await sharp(files.small).metadata()).height).toBe(480);
+    expect(preview?.length).toBeLessThan(1000);
+  });
+
+  test.each(['png', 'webp'] as const)('a transparent %s lands on white', async (format) => {
+    const { files } = await photo(await plain(40, 40, 'transparent').toFormat(format).toBuffer());
+    expect(await pixelAt(files.full, 5, 5)).toEqual([1, 1, 1]);
+  });
+
+  test('other files are refused with the cause', async () => {
+    const jpeg = await plain(900, 900).jpeg().toBuffer();
+    const vast = await plain(8, 8).jpeg().toBuffer();
+    const frame = vast.indexOf(Buffer.from([0xff, 0xc0]));
+    vast.writeUInt32BE((20_000 << 16) | 20_000, frame + 5);
+    for (const [bytes, code] of [
+      [Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), 'unsupported_file'],
+      [await plain(9, 9).gif().toBuffer(), 'unsupported_file'],
+      [makeVoice(1), 'unsupported_file'],
+      [jpeg.subarray(0, jpeg.length / 2), 'unreadable_file'],
+      [vast, 'too_large'],
+    ] as const) {
+      await expect(photo(bytes)).rejects.toMatchObject({ status: 422, code });
+    }
+  });
+});
+
+describe('recordings', () => {
+  test.each([
+    ['WebM', ['-c:a', 'libopus', '-f', 'webm', '-live', '1']],
+    ['Ogg', ['-c:a', 'libvorbis', '-f', 'ogg']],
+    ['M4A', ['-c:a', 'aac', '-f', 'ipod']],
+    ['MP4', ['-c:a', 'aac', '-f', 'mp4', '-movflags', 'frag_keyframe+empty_moov']],
+    ['MP3', ['-c:a', 'libmp3lame', '-f', 'mp3']],
+  ])('%s becomes AAC of the same length, without its tags', async (_format, options) => {
+    const recorded = await ffmpeg(makeVoice(5), [], ['-metadata', 'title=A private place', ...options]);
+    const { files, durationSec, waveform } = await voice(recorded!);
+    const stored = Buffer.from(files.full!);
+    expect([durationSec, waveform.length]).toEqual([5, 40]);
+    expect([stored.includes('mp4a'), stored.includes('A private place')]).toEqual([true, false]);
+  });
+
+  test('a whisper and a shout come out equally loud', async () => {
+    for (const level of [0.01, 0.95]) {
+      const middle = (await decoded((await voice(tone(2, level))).files.full)).subarray(4000, 12_000);
+      const power = middle.reduce((sum, sample) => sum + (sample / 32768) ** 2, 0) / middle.length;
+      expect(10 * Math.log10(power)).toBeCloseTo(-18, 0);
+    }
+  });
+
+  test('up to a second over the limit is trimmed, and a short take is not rounded up', async () => {
+    const { files, durationSec } = await voice(tone(60.9, 0.3));
+    expect(durationSec).toBe(60);
+    expect((await decoded(files.full)).length / 8000).toBeCloseTo(60, 0);
+    expect((await voice(tone(4.6, 0.3))).durationSec).toBe(4);
+  });
+
+  test('other files are refused with the cause', async () => {
+    const m4a = await ffmpeg(makeVoice(2), [], ['-c:a', 'aac', '-f', 'ipod']);
+    for (const [bytes, code] of [
+      [tone(61.2, 0.3), 'too_long'],
+      [tone(6, 0), 'silent_recording'],
+      [makeWav(6, 8000, () => 0.2), 'silent_recording'],
+      [tone(0, 0.3), 'empty_file'],
+      [m4a!.slice(0, 500), 'unreadable_file'],
+      [Buffer.from('Not a recording at all'), 'unsupported_file'],
+    ] as const) {
+      await expect(voice(bytes)).rejects.toMatchObject({ status: 422, code });
+    }
+  });
+});
