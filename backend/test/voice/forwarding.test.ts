@@ -1,0 +1,138 @@
+import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { LINE_CAPS } from '../../voice/Line.ts';
+import { readHeader } from '../../voice/rtp.ts';
+import { deviceName, hex, payloadOf, redPayload, reportBlock, rtp, word } from './packets.ts';
+import { more, startRig, type Rig } from './rig.ts';
+
+let rig: Rig;
+beforeAll(async () => void (rig = await startRig()));
+afterEach(async () => {
+  rig.hush();
+  // The next test counts forwarded packets, so none of this one's may still be on its way.
+  for (const { id } of joined.splice(0)) await rig.forwarder.close(id);
+});
+afterAll(() => rig.stop());
+
+const joined = [];
+async function pair(...options: Parameters<Rig['pair']>) {
+  const lines = await rig.pair(...options);
+  joined.push(...lines);
+  return lines;
+}
+const forwarded = async () => (await rig.forwarder.stats()).forwardedPackets;
+
+async function expectNothingForwarded(talker) {
+  const before = await forwarded();
+  await more(talker, 'packetsSent');
+  expect(await forwarded()).toBe(before);
+}
+
+function expectUnbroken(packets: Buffer[]) {
+  const headers = packets.map(readHeader);
+  expect(new Set(headers.map(({ ssrc }) => ssrc)).size).toBe(1);
+  for (const [index, next] of headers.slice(1).entries()) {
+    expect((next.sequence - headers[index].sequence) & 0xffff).toBe(1);
+    expect((next.timestamp - headers[index].timestamp) >>> 0).toSatisfy(
+      (ticks) => ticks >= 960 && ticks < 60 * 48_000,
+    );
+  }
+}
+
+test('each side hears the other in its own codec numbers, under an SSRC that is not the speaker’s', async () => {
+  const [one, other] = await pair([
+    { opus: 111, red: 63 },
+    { opus: 96, red: 111 },
+  ]);
+  one.sendPacket(rtp({ payloadType: 63 }, redPayload(111)));
+  other.sendPacket(rtp({ payloadType: 96 }, hex('cccc')));
+  await expect.poll(() => [one.audio.length, other.audio.length]).toEqual([1, 1]);
+
+  const seen = (packet) => [readHeader(packet).payloadType, payloadOf(packet)];
+  expect(seen(other.audio[0])).toEqual([111, redPayload(96)]);
+  expect(seen(one.audio[0])).toEqual([111, hex('cccc')]);
+  expect(readHeader(other.audio[0]).ssrc).not.toBe(7);
+});
+
+test('a line that is not joined is heard, and reaches nobody', async () => {
+  const line = await rig.open();
+  line.talk();
+  await rig.event(line.id, 'heard');
+  await expectNothingForwarded(line);
+});
+
+test.each(['part', 'close'])('nothing is forwarded after %s, though both keep sending', async (command) => {
+  const lines = await pair();
+  lines.forEach((line) => line.talk());
+  await Promise.all(lines.map((line) => more(line, 'packetsReceived', 3)));
+  await rig.forwarder[command](lines[0].id);
+  await expectNothingForwarded(lines[1]);
+  expect(rig.eventsOf(lines[0].id).map(({ type }) => type)).not.toContain('closed');
+});
+
+test('the forwarder ends a call by itself when its time is up', async () => {
+  const [one, other] = await pair();
+  one.talk();
+  await more(other, 'packetsReceived', 3);
+  await rig.forwarder.join(one.id, other.id, 100);
+  await more(one, 'packetsSent');
+  await expectNothingForwarded(one);
+});
+
+test('a muted line reaches nobody but still hears, and unmuting leaves no gap in the sequence', async () => {
+  const [one, other] = await pair();
+  one.talk();
+  await more(other, 'packetsReceived', 3);
+  await rig.forwarder.mute(one.id, true);
+  await expectNothingForwarded(one);
+  other.talk();
+  await more(one, 'packetsReceived', 3);
+  await rig.forwarder.mute(one.id, false);
+  await more(other, 'packetsReceived');
+  expectUnbroken(other.audio);
+});
+
+test('when one side dials again, the other hears one unbroken stream and the old line hears nothing', async () => {
+  const [one, other] = await pair();
+  one.talk();
+  await more(other, 'packetsReceived', 3);
+  const again = await rig.open();
+  await rig.forwarder.join(again.id, other.id);
+  again.talk();
+  other.talk();
+  await Promise.all([more(other, 'packetsReceived'), more(again, 'packetsReceived')]);
+  expectUnbroken(other.audio);
+  expect(one.audio).toEqual([]);
+});
+
+test('a report reaches the speaker under their own SSRC, without the listener’s device name', async () => {
+  const [speaker, listener] = await pair();
+  speaker.talk();
+  await more(listener, 'packetsReceived', 1);
+  listener.sendPacket(hex(deviceName(5)));
+  listener.sendPacket(
+    hex(`81c90007 ${word(5)} ${reportBlock(readHeader(listener.audio[0]).ssrc)} ${deviceName(5)}`),
+  );
+  await expect.poll(() => speaker.reports.length).toBe(1);
+  expect(speaker.reports[0].subarray(8)).toEqual(hex(reportBlock(speaker.ssrc)));
+  expect(speaker.reports[0].readUInt32BE(4)).not.toBe(5);
+});
+
+test('oversized packets and other codecs are dropped', async () => {
+  const [one, other] = await pair();
+  one.sendPacket(rtp({ sequence: 1 }, Buffer.alloc(LINE_CAPS.packetBytes)));
+  one.sendPacket(rtp({ sequence: 2, payloadType: 0 }));
+  one.sendPacket(rtp({ sequence: 3 }, hex('dddd')));
+  await expect.poll(() => other.audio.map(payloadOf)).toEqual([hex('dddd')]);
+});
+
+test('a line that sends too fast is held to its cap', async () => {
+  const [one, other] = await pair();
+  const start = performance.now();
+  for (let sequence = 1; sequence <= 2000; sequence += 1) {
+    one.sendPacket(rtp({ sequence }));
+    if (sequence % 100 === 0) await forwarded();
+  }
+  const earned = ((performance.now() - start) / 1000) * LINE_CAPS.packetsPerSec;
+  await expect.poll(() => other.audio.length).toBeGreaterThanOrEqual(LINE_CAPS.burstPackets);
+  expect(other.audio.length).toBeLessThan(LINE_CAPS.burstPackets + earned + LINE_CAPS.packetsPerSec);
+});
