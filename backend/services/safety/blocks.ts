@@ -9,7 +9,11 @@ import { notFound } from '../refusal.ts';
 import { type Subject, subjectById, subjectOfDate } from './subjects.ts';
 
 /** Stores the block, and nothing more. */
-export async function storeBlock(ctx: Context, blockerId: string, { memberId, dateId }: Subject): Promise<void> {
+export async function storeBlock(
+  ctx: Context,
+  blockerId: string,
+  { memberId, dateId }: Subject,
+): Promise<void> {
   const named = dateId === null && (await canSee(ctx, blockerId, memberId));
   const identity = { blockerId, blockedId: memberId, dateId };
   const fresh = { named, createdAt: ctx.clock.now(), liftedAt: null };
@@ -41,7 +45,10 @@ export async function block(ctx: Context, userId: string, request: BlockRequest)
 export async function listBlocks(blockerId: string): Promise<BlockedEntry[]> {
   const blocks = await Block.find({ blockerId, liftedAt: null }).sort({ createdAt: -1 }).lean();
   const [profiles, dates] = await Promise.all([
-    Profile.find({ _id: { $in: blocks.flatMap((one) => (one.named ? one.blockedId : [])) } }, 'firstName').lean(),
+    Profile.find(
+      { _id: { $in: blocks.flatMap((one) => (one.named ? one.blockedId : [])) } },
+      'firstName',
+    ).lean(),
     BlindDate.find({ _id: { $in: blocks.flatMap((one) => one.dateId ?? []) } }, 'startedAt').lean(),
   ]);
   const names = new Map(profiles.map((profile) => [profile._id, profile.firstName]));

@@ -12,7 +12,9 @@ export interface OwnSafetyRecords {
 /** For the data download: what the member wrote, and nothing of whom it was about or how it was judged. */
 export async function ownSafetyRecords(userId: string): Promise<OwnSafetyRecords> {
   const ids = await Report.distinct('_id', { reporterId: userId });
-  const entries = await ReportEntry.find({ reportId: { $in: ids } }, '-evidence').sort({ createdAt: 1 }).lean();
+  const entries = await ReportEntry.find({ reportId: { $in: ids } }, '-evidence')
+    .sort({ createdAt: 1 })
+    .lean();
   return {
     blocks: await listBlocks(userId),
     reports: entries.map(({ context, reason, note, createdAt }) => ({
