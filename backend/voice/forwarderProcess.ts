@@ -43,8 +43,8 @@ function die(): void {
 
 process.on('disconnect', die);
 if (!process.connected) die();
-// Ctrl-C reaches the whole process group; the server decides when audio stops.
-process.on('SIGINT', () => {});
+// Ctrl-C and service managers signal the whole process group; the server decides when audio stops.
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => {});
 
 try {
   const mediaPort = await openMediaPort(JSON.parse(process.argv[2] ?? '') as ListenOptions);

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { seededRandom } from '../../../bench/support/random.ts';
+import { isRtcp } from '../../voice/rtcp.ts';
 import { openUdpRelay } from './udpRelay.ts';
 
 const LOOPBACK = '127.0.0.1';
@@ -26,19 +27,26 @@ export const clearConditions = (changes: Partial<Conditions> = {}): Conditions =
   ...changes,
 });
 
+/** RTP, as opposed to the STUN, DTLS and RTCP that share its port. Its header is not encrypted. */
+const isAudio = (datagram: Buffer) => (datagram[0] ?? 0) >> 6 === 2 && !isRtcp(datagram);
+
 /** Relays datagrams between any number of clients and one port on loopback. */
 export async function startUdpProxy(targetPort: number, conditions = clearConditions()) {
   const target = { address: LOOPBACK, port: targetPort };
   const draw = { up: seededRandom(2 * conditions.seed), down: seededRandom(2 * conditions.seed + 1) };
-  /** All that was sent each way, lost or not, without IP and UDP headers. */
-  const traffic = { up: { datagrams: 0, bytes: 0 }, down: { datagrams: 0, bytes: 0 } };
+  /** All that was sent each way, lost or not, without IP and UDP headers. Times are by `performance.now()`. */
+  const traffic = {
+    up: { datagrams: 0, bytes: 0, lastAudioAt: 0 },
+    down: { datagrams: 0, bytes: 0, lastAudioAt: 0 },
+  };
   const clientPorts = new Set<number>();
   let abandoned = new Set<number>();
 
-  const relay = openUdpRelay({ address: LOOPBACK, port: 0 }, target, ({ way, client, bytes }, send) => {
+  const relay = openUdpRelay({ address: LOOPBACK, port: 0 }, target, ({ way, client, datagram }, send) => {
     clientPorts.add(client.port);
     traffic[way].datagrams += 1;
-    traffic[way].bytes += bytes;
+    traffic[way].bytes += datagram.length;
+    if (isAudio(datagram)) traffic[way].lastAudioAt = performance.now();
     const lost = draw[way]() < (way === 'up' ? conditions.lossUp : conditions.lossDown);
     if (lost || conditions.blackhole || abandoned.has(client.port)) return;
     if (conditions.delayMs > 0) setTimeout(send, conditions.delayMs);

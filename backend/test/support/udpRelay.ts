@@ -7,7 +7,7 @@ const FORGET_CLIENT_MS = 60_000;
 export interface Hop {
   way: 'up' | 'down';
   client: Endpoint;
-  bytes: number;
+  datagram: Buffer;
 }
 
 /**
@@ -37,7 +37,7 @@ export function openUdpRelay(
 
     const back = createSocket('udp4').bind(0, target.address);
     back.on('message', (datagram) =>
-      carry({ way: 'down', client, bytes: datagram.length }, () => {
+      carry({ way: 'down', client, datagram }, () => {
         if (!closed) front.send(datagram, client.port, client.address);
       }),
     );
@@ -46,7 +46,7 @@ export function openUdpRelay(
   }
 
   front.on('message', (datagram, client) =>
-    carry({ way: 'up', client, bytes: datagram.length }, () => {
+    carry({ way: 'up', client, datagram }, () => {
       if (!closed) socketFor(client).send(datagram, target.port, target.address);
     }),
   );

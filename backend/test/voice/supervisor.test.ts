@@ -36,6 +36,17 @@ describe.concurrent('the forwarder’s process', () => {
     expect(await dialling).toSatisfy((error) => error instanceof Error && !(error instanceof BadOffer));
   });
 
+  test('leaves it to the server to stop it when their process group is signalled', async ({
+    onTestFinished,
+  }) => {
+    const rig = await startRig();
+    onTestFinished(rig.stop);
+    const { pid } = await rig.forwarder.stats();
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.kill(pid, signal);
+    await rig.open();
+    expect((await rig.forwarder.stats()).pid).toBe(pid);
+  });
+
   test('lets go of its port when its server is killed', async () => {
     const script = `
       const { startRig } = await import(${JSON.stringify(new URL('./rig.ts', import.meta.url))});
