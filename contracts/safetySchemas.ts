@@ -7,6 +7,7 @@ import { idSchema, textSchema } from './text.ts';
 export const reportFormFields = {
   reason: Joi.string()
     .valid(...REPORT_REASONS)
+    .empty(null)
     .required()
     .messages({
       'any.required': 'Choose a reason.',
@@ -32,6 +33,9 @@ export const reportSchema: Joi.ObjectSchema<ReportRequest> = Joi.object({
   clientId: Joi.string().max(64),
 });
 
-export const blockSchema: Joi.ObjectSchema<BlockRequest> = Joi.object({ blockedId: idSchema, dateId: idSchema })
+export const blockSchema: Joi.ObjectSchema<BlockRequest> = Joi.object({
+  blockedId: idSchema,
+  dateId: idSchema,
+})
   .xor('blockedId', 'dateId')
   .label('A block');

@@ -13,6 +13,8 @@ describe('scam patterns', () => {
   test.each([
     { set: 'tuning-scam', count: 178, flagged: 150 },
     { set: 'tuning-innocent', count: 168, flagged: 2 },
+    { set: 'held-out-scam', count: 64, flagged: 36 },
+    { set: 'held-out-innocent', count: 64, flagged: 1 },
   ])('flag $flagged of the $count sentences in $set', ({ set, count, flagged }) => {
     const all = sentences(set);
     expect([all.length, all.filter(looksLikeScam).length]).toEqual([count, flagged]);

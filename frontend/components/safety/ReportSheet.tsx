@@ -1,15 +1,10 @@
 import { TEXT } from '@audio-dating/contracts/limits';
-import {
-  REASON_LABELS,
-  REPORT_REASONS,
-  type ReportContext,
-  type ReportRequest,
-  type ReportTarget,
-} from '@audio-dating/contracts/safety';
+import { type ReportContext, type ReportRequest, type ReportTarget } from '@audio-dating/contracts/safety';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { targetKey, useReportForm } from '../../hooks/safety/useReportForm';
-import { Button, Checkbox, FieldError, Sheet, SingleChoice, Text, TextField } from '../ui';
+import { Button, Checkbox, FieldError, Sheet, Text, TextField } from '../ui';
+import { ReasonTiles } from './ReasonTiles';
 
 interface ReportSheetProps {
   visible: boolean;
@@ -21,8 +16,6 @@ interface ReportSheetProps {
   /** Draws the sheet in place, with this much room uncovered at the bottom, for Leave. */
   bottomInset?: number;
 }
-
-const REASONS = REPORT_REASONS.map((value) => ({ value, label: REASON_LABELS[value] }));
 
 const WITH_THREAD = "A moderator will see their profile and your chat. They aren't told who reported them.";
 const WHAT_FOLLOWS: Record<ReportContext, string> = {
@@ -53,9 +46,7 @@ function ReportForm({ visible, target, onClose, onSubmitted, bottomInset }: Repo
       <Controller
         control={control}
         name="reason"
-        render={({ field }) => (
-          <SingleChoice label="Reason" options={REASONS} value={field.value} onChange={field.onChange} />
-        )}
+        render={({ field }) => <ReasonTiles value={field.value} onChange={field.onChange} />}
       />
       <Controller
         control={control}

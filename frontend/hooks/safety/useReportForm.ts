@@ -1,4 +1,4 @@
-import type { ReportRequest, ReportTarget } from '@audio-dating/contracts/safety';
+import type { ReportReason, ReportRequest, ReportTarget } from '@audio-dating/contracts/safety';
 import { reportFormFields } from '@audio-dating/contracts/safetySchemas';
 import { joiResolver } from '@hookform/resolvers/joi';
 import Joi from 'joi';
@@ -8,16 +8,19 @@ import { failureMessage } from '../../services/ApiFailure';
 import { submitReport } from '../../services/safety/reportOutbox';
 import { sessionToken } from '../../services/sessionToken';
 
-export type ReportFields = Required<Pick<ReportRequest, 'reason' | 'note' | 'block'>>;
+type Filled = Required<Pick<ReportRequest, 'reason' | 'note' | 'block'>>;
 
-const BLANK = { note: '', block: false };
+/** No reason is null, since react-hook-form would show the field's first value in place of undefined. */
+type Draft = Omit<Filled, 'reason'> & { reason: ReportReason | null };
+
+const BLANK: Draft = { reason: null, note: '', block: false };
 const resolver = joiResolver(Joi.object(reportFormFields), {
   abortEarly: false,
   errors: { wrap: { label: false } },
 });
 
 /** Unsent forms by target, so that a note outlives its sheet: a Reveal may run out while it is being typed. */
-const drafts = new Map<string, Partial<ReportFields>>();
+const drafts = new Map<string, Draft>();
 sessionToken.subscribe(() => drafts.clear());
 
 export function targetKey({ context, contextId, reportedId }: ReportTarget): string {
@@ -27,9 +30,9 @@ export function targetKey({ context, contextId, reportedId }: ReportTarget): str
 export function useReportForm(
   target: ReportTarget,
   onSubmitted: (report: ReportRequest) => void,
-): UseFormReturn<ReportFields> & { submit(): void } {
+): UseFormReturn<Draft, unknown, Filled> & { submit(): void } {
   const key = targetKey(target);
-  const form = useForm<ReportFields>({ resolver, defaultValues: drafts.get(key) ?? BLANK });
+  const form = useForm<Draft, unknown, Filled>({ resolver, defaultValues: drafts.get(key) ?? BLANK });
   const { subscribe } = form;
   useEffect(
     () =>

@@ -63,7 +63,10 @@ export function ActionDialog({
             <textarea
               rows={3}
               value={reason}
-              onChange={(event) => onReason(event.target.value)}
+              onChange={(event) => {
+                if (action.isError) action.reset();
+                onReason(event.target.value);
+              }}
               className={INPUT}
             />
           </label>
