@@ -2,6 +2,7 @@ import type { MemberCase } from '@audio-dating/contracts/staff';
 import { moderatorOf } from '../../backend/headless/HeadlessAccount.ts';
 import { startDate } from '../../backend/headless/stories.ts';
 import { button, expect, test } from '../date/dating.ts';
+import { SMALL_PHONE } from '../support/browser.ts';
 import { expectAccessible, screenshot } from '../support/fixtures.ts';
 
 async function reportsAgainst(url: string, { id }: { id: string }) {
@@ -22,9 +23,15 @@ test('the sheet leaves Leave within reach, and the thanks outlive the date', asy
   await page.getByRole('radio', { name: 'Harassment' }).click();
   await expectAccessible(page);
   await screenshot(page, 'report-on-date');
+  await page.setViewportSize(SMALL_PHONE);
+  await expect(page.getByRole('radio', { name: 'Something else' })).toBeInViewport({ ratio: 1 });
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  await page.getByRole('checkbox', { name: 'Also block this person' }).click();
+  await screenshot(page, 'report-large-text');
 
   await button(page, 'Submit report').click();
   await expect(page.getByText('A moderator will review your report.')).toBeVisible();
+  await button(page, 'Next date').click({ trial: true });
   await screenshot(page, 'report-thanks');
   await button(page, 'OK').click();
   expect(await reportsAgainst(server.url, ben)).toMatchObject([{ reason: 'harassment', status: 'open' }]);

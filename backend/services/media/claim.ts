@@ -6,9 +6,7 @@ import { Refusal } from '../refusal.ts';
 import { convert } from './convert/pool.ts';
 import { eraseMedia, fileName, readMedia, unusedDeadline } from './files.ts';
 
-export type { MediaKind };
-
-export interface ClaimedMedia {
+interface ClaimedMedia {
   key: string;
   durationSec: number;
   /** Bar heights from 0 to 1, for a recording. */

@@ -13,7 +13,7 @@ import { fileName, formatOf } from './files.ts';
 import { requireGrant, signUrl } from './grants.ts';
 
 /** `staff` is a moderator at the console. In the app a moderator is a member like any other. */
-export interface Viewer {
+interface Viewer {
   viewerId: string;
   staff: boolean;
 }
@@ -66,7 +66,7 @@ export async function mediaUrl(
   return signUrl(ctx, origin, { use: 'read', key, validSec: MEDIA.readUrlSec }, grant);
 }
 
-export interface ReadableFile {
+interface ReadableFile {
   contentType: string;
   length: number;
   open(range?: ByteRange): Promise<Readable>;

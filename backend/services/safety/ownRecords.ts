@@ -4,7 +4,7 @@ import { Report } from '../../models/Report.ts';
 import { ReportEntry } from '../../models/ReportEntry.ts';
 import { listBlocks } from './blocks.ts';
 
-export interface OwnSafetyRecords {
+interface OwnSafetyRecords {
   blocks: BlockedEntry[];
   reports: { context: ReportContext; reason: ReportReason; note: string | null; at: IsoTime }[];
 }

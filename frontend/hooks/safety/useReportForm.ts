@@ -3,7 +3,7 @@ import { reportFormFields } from '@audio-dating/contracts/safetySchemas';
 import { joiResolver } from '@hookform/resolvers/joi';
 import Joi from 'joi';
 import { useEffect } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { type Resolver, useForm, type UseFormReturn } from 'react-hook-form';
 import { failureMessage } from '../../services/ApiFailure';
 import { submitReport } from '../../services/safety/reportOutbox';
 import { sessionToken } from '../../services/sessionToken';
@@ -17,7 +17,7 @@ const BLANK: Draft = { reason: null, note: '', block: false };
 const resolver = joiResolver(Joi.object(reportFormFields), {
   abortEarly: false,
   errors: { wrap: { label: false } },
-});
+}) as Resolver<Draft, unknown, Filled>;
 
 /** Unsent forms by target, so that a note outlives its sheet: a Reveal may run out while it is being typed. */
 const drafts = new Map<string, Draft>();

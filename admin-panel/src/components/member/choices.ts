@@ -1,7 +1,7 @@
 import type { MemberAction, MemberCase } from '@audio-dating/contracts/staff';
 import type { ButtonLook } from '../controls.tsx';
 
-export type ActionName = MemberAction['action'];
+type ActionName = MemberAction['action'];
 
 export const CHOICES: Record<ActionName, { label: string; look: ButtonLook; effect: string }> = {
   warn: {
