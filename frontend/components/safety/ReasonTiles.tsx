@@ -1,8 +1,11 @@
 import { REASON_LABELS, REPORT_REASONS, type ReportReason } from '@audio-dating/contracts/safety';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, size, space } from '../../theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, radius, size, space, textSize } from '../../theme';
 import { Tappable, Text } from '../ui';
+
+/** Fits the longest label at the usual text size. */
+const TILE_WIDTH = 132;
 
 interface ReasonTilesProps {
   value: ReportReason | null;
@@ -11,6 +14,7 @@ interface ReasonTilesProps {
 
 /** Two to a row, so that a small phone shows all six at once, above Leave. Large text gets a row each. */
 export function ReasonTiles({ value, onChange }: ReasonTilesProps): ReactNode {
+  const flexBasis = textSize(TILE_WIDTH * useWindowDimensions().fontScale);
   return (
     <View role="radiogroup" aria-label="Reason" style={styles.tiles}>
       {REPORT_REASONS.map((reason) => {
@@ -22,7 +26,7 @@ export function ReasonTiles({ value, onChange }: ReasonTilesProps): ReactNode {
             label={REASON_LABELS[reason]}
             checked={chosen}
             onPress={() => onChange(reason)}
-            style={[styles.tile, chosen && styles.chosen]}
+            style={[styles.tile, { flexBasis }, chosen && styles.chosen]}
           >
             <Text variant="bodyStrong" color={chosen ? 'onPrimary' : 'text'} align="center">
               {REASON_LABELS[reason]}
@@ -38,7 +42,7 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '48%',
+    minWidth: '40%',
     maxWidth: '100%',
     minHeight: size.control,
     justifyContent: 'center',
