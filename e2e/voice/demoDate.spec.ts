@@ -23,7 +23,7 @@ test('one person in an ordinary Chromium has a date with a sample member', async
     await expectToHear(page, 'other');
 
     // Muted, it sends only a few packets a second, so these take longer than the forwarder's patience.
-    await button(page, 'Mute').click();
+    await page.getByRole('switch', { name: 'Mute' }).click();
     const sentBefore = await sent(page);
     await expect.poll(() => sent(page)).toBeGreaterThan(sentBefore + 30);
     expect(await page.evaluate(() => window.audioProbe.connections.length)).toBe(1);
