@@ -30,7 +30,6 @@ async function stopChild(child: ChildProcess): Promise<void> {
 async function develop(): Promise<void> {
   const settings = loadSettings(process.env);
   await checkPort(settings);
-  const stopAsked = nextStopSignal();
   const [serverPort, metroPort] = await Promise.all([freePort(), freePort()]);
 
   const front = await createServer({
@@ -44,6 +43,9 @@ async function develop(): Promise<void> {
     },
   });
   await front.listen();
+  // Vite's own handler would exit before the database has been stopped.
+  process.removeAllListeners('SIGTERM');
+  const stopAsked = nextStopSignal();
 
   // Started here, so that it keeps running while the server restarts.
   const mongo = settings.mongodbUri ? undefined : await startLocalMongo(settings.dataDir, console.log);
@@ -56,12 +58,13 @@ async function develop(): Promise<void> {
     launch(tool('tsx', ['watch', '--clear-screen=false', 'backend/main.ts']), { env, stdio: TO_TERMINAL }),
     launch(tool('expo', ['start', '--localhost', '--port', String(metroPort)]), {
       cwd: join(ROOT_DIR, 'frontend'),
+      // Keeps Expo from downloading its desktop debugger.
+      env: { EXPO_UNSTABLE_HEADLESS: '1' },
       stdio: TO_TERMINAL,
     }),
   ];
-  console.log(
-    `Open http://localhost:${settings.port}, which reloads on change. The ports below are behind it.`,
-  );
+  const url = `http://localhost:${settings.port}`;
+  console.log(`Open ${url}/app/ or ${url}/console/, not the inner ports below. Both reload on change.`);
 
   await stopAsked;
   await Promise.all([front.close(), ...children.map(stopChild)]);
