@@ -1,6 +1,7 @@
 import type { ApiError } from '@audio-dating/contracts/api';
 import type { Decision, LiveState } from '@audio-dating/contracts/live';
 import { ApiFailure } from '../ApiFailure';
+import { audioSession } from '../audioSession';
 import { askForMicrophone } from '../microphone';
 import { sendEvent } from '../socket';
 import { CallRig } from './CallRig';
@@ -168,6 +169,7 @@ export class LiveSeat {
 
   private async requireMicrophone(): Promise<void> {
     if (!(await askForMicrophone())) throw new ApiFailure(NO_MICROPHONE);
+    await audioSession.askForExtras();
     this.rig.audio.failed = false;
   }
 
