@@ -1,0 +1,32 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { App } from './App';
+import { http } from './services/http';
+import { restoreOnboarding } from './services/onboardingProgress';
+import { sessionToken } from './services/sessionToken';
+import { readyMember } from './test/renderScreen';
+
+jest.mock('socket.io-client', () => ({
+  io: () => ({ on() {}, off() {}, connect() {}, disconnect() {}, io: { on() {} } }),
+}));
+jest.mock('./theme/fonts', () => ({ fonts: {}, loadFonts: async () => {} }));
+
+test("a new member picks a birth date with the phone's own picker, and the day is sent unshifted", async () => {
+  const me = { ...readyMember, age: null, profile: null, missing: ['birthDate', 'firstName'] };
+  jest.spyOn(http, 'get').mockResolvedValue({ data: me });
+  const put = jest.spyOn(http, 'put').mockResolvedValue({ data: { ...me, age: 30, missing: ['firstName'] } });
+  sessionToken.set('token');
+  await restoreOnboarding();
+  render(<App />);
+
+  const field = await screen.findByLabelText(/^Birth date/, {}, { timeout: 20_000 });
+  fireEvent.press(field);
+  const picker = Platform.OS === 'ios' ? field.props : DateTimePickerAndroid.open.mock.lastCall[0];
+  expect(picker.timeZoneName).toBe('UTC');
+  act(() => picker.onValueChange({}, new Date('1996-02-29T23:30:00Z')));
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+
+  expect(await screen.findByText("What's your first name?")).toBeOnTheScreen();
+  expect(put).toHaveBeenCalledWith('/me/birth-date', { birthDate: '1996-02-29' });
+});
