@@ -20,7 +20,7 @@ const leaveBox = (page: Page) => button(page, 'Leave').boundingBox();
 async function expectLeaveToWork(page: Page) {
   await expect(button(page, 'Leave')).toBeInViewport({ ratio: 1 });
   await page.evaluate(() =>
-    window.addEventListener('click', () => {
+    document.getElementById('root')?.addEventListener('click', () => {
       const { liveMicrophones: count, sample } = window.audioProbe;
       document.body.dataset.afterTap = `${count()} microphones, playing ${sample()}`;
     }),

@@ -29,10 +29,10 @@ function Ring({ side, reach, strength }: { side: Side; reach: number; strength: 
 /** A round picture inside rings that swell with that side's speech. */
 export function SpeakingAvatar({ side, caption, size, muted, children }: SpeakingAvatarProps): ReactNode {
   return (
-    <View style={[styles.column, { gap: size * 0.14, paddingTop: size * 0.14 }]}>
+    <View style={[styles.column, { gap: size * 0.18, paddingTop: size * 0.14 }]}>
       <View aria-hidden style={{ width: size, height: size }}>
-        <Ring side={side} reach={0.3} strength={0.25} />
-        <Ring side={side} reach={0.14} strength={0.6} />
+        <Ring side={side} reach={0.24} strength={0.25} />
+        <Ring side={side} reach={0.11} strength={0.6} />
         {children}
         {muted && (
           <View style={styles.badge}>

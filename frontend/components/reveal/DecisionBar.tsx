@@ -36,12 +36,12 @@ function TimeLeft({ until }: { until: string }): ReactNode {
 }
 
 function progress(reveal: Reveal, view: LiveView, late: boolean): string {
-  if (reveal.decision) return "Saved. If it's mutual we'll tell you, even if you move on.";
+  if (reveal.decision) return "Saved. No need to wait: we'll tell you if it's mutual.";
   if (view.decisionRefusal) return view.decisionRefusal;
   if (late) return 'Too late: the time to decide has run out.';
   if (view.sendingDecision) return view.connected ? 'Sending…' : "Sending as soon as you're back online…";
   if (!reveal.canMatch) return `You left in under ${DATE.earlyLeaveSec} seconds, so you can only pass.`;
-  return "They'll only know if you both choose Match.";
+  return "They only know if it's mutual.";
 }
 
 /** Match and Pass, pinned with the time left, and what became of the choice. */
@@ -60,7 +60,7 @@ export function DecisionBar({ reveal }: { reveal: Reveal }): ReactNode {
       ) : (
         <ButtonRow>
           {!reveal.canMatch && (
-            <Button variant="link" label="Take a break" disabled={tooSoon} onPress={() => live.takeBreak()} />
+            <Button variant="tint" label="Take a break" disabled={tooSoon} onPress={() => live.takeBreak()} />
           )}
           <Button
             variant="neutral"

@@ -38,10 +38,11 @@ function Curtain({ reveal, onLifted }: { reveal: Shown<'reveal'>; onLifted(): vo
   }, [ms, onLifted]);
 
   const curtain = useAnimatedStyle(() => ({ opacity: 1 - between(ms.get(), 1550, UNVEIL_MS) }));
-  const portrait = useAnimatedStyle(() => ({
-    transform: [{ scale: 0.55 + 0.45 * between(ms.get(), 0, 700) }],
-  }));
-  const photo = useAnimatedStyle(() => ({ opacity: between(ms.get(), 350, 1050) }));
+  // Only the photo is scaled: browsers draw a blur wrongly under a changing scale.
+  const photo = useAnimatedStyle(() => {
+    const shown = between(ms.get(), 350, 1050);
+    return { opacity: shown, transform: [{ scale: 1 + 0.12 * shown }] };
+  });
   const halo = useAnimatedStyle(() => {
     const spread = between(ms.get(), 350, 1500);
     return { opacity: 0.5 * (1 - spread), transform: [{ scale: 1 + 0.7 * spread }] };
@@ -55,13 +56,13 @@ function Curtain({ reveal, onLifted }: { reveal: Shown<'reveal'>; onLifted(): vo
     <Animated.View aria-hidden testID="unveiling" style={[styles.curtain, curtain]}>
       <StatusBar style="light" />
       <CallBackdrop />
-      <Animated.View style={portrait}>
+      <View>
         <Animated.View style={[styles.halo, halo]} />
         <Silhouette size={size} />
         <Animated.View style={[StyleSheet.absoluteFill, photo]}>
           <PartnerAvatar profile={reveal.profile} size={size} />
         </Animated.View>
-      </Animated.View>
+      </View>
       <Animated.View style={name}>
         <View style={styles.name}>
           <Text variant="display" color="onDark" align="center" numberOfLines={2}>

@@ -4,9 +4,9 @@ import type { PublicProfile } from '@audio-dating/contracts/profile';
 /** None of these blames anyone. */
 export const ENDING_LINES: Record<Ending, string> = {
   timeout: "Time's up. Meet the voice.",
-  youLeft: "You've left the date. That's always okay.",
-  theyLeft: 'The date ended a little early. It happens.',
-  dropped: 'The connection was lost, through no fault of yours.',
+  youLeft: "You left, and that's okay.",
+  theyLeft: 'The date ended a little early.',
+  dropped: 'The connection was lost.',
 };
 
 export function revealSummary({ firstName, age, city, sharedHobbies }: PublicProfile): string {

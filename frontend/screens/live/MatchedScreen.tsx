@@ -29,7 +29,7 @@ export function MatchedScreen({ matched }: { matched: Shown<'matched'> }): React
       {/* A toast that stays, since the member has a choice to make. */}
       <View role="status" style={styles.toast}>
         <Text variant="bodyStrong" align="center">
-          Every chat here opens with a voice.
+          Say hello with your voice
         </Text>
         <Button variant="gradient" icon="mic" label="Record first message" onPress={record} />
       </View>

@@ -11,13 +11,18 @@ const MEMORY = 'live';
 
 export const live = new LiveSeat();
 
+let pageIsClosing = false;
+
 function tellPresence(): void {
+  // A closing page is also hidden, and any word after `date:closing` would read as coming back.
+  if (pageIsClosing) return;
   void sendEvent('app:presence', { foreground: AppState.currentState !== 'background' });
 }
 
 // The socket connects before any screen mounts, and its first state must not be missed.
 onServerEvent('live:state', (state) => live.receive(state));
 onSocketChange((connected) => {
+  if (connected) pageIsClosing = false;
   live.setConnected(connected);
   if (connected && AppState.currentState === 'background') tellPresence();
 });
@@ -41,7 +46,10 @@ export function runLiveClient(): () => void {
       );
     });
   const presence = AppState.addEventListener('change', tellPresence);
-  const stopWatchingPage = onPageClosing(() => live.closing());
+  const stopWatchingPage = onPageClosing(() => {
+    pageIsClosing = true;
+    live.closing();
+  });
 
   return () => {
     stopped = true;
