@@ -78,6 +78,7 @@ export function VoiceRecorder({
     );
   }
 
+  const error = state.phase === 'idle' ? state.error : undefined;
   const seconds = state.phase === 'idle' ? 0 : state.seconds;
   const whileRecording =
     seconds < minSec && minSec > 1 ? `Recording. Keep going for at least ${minSec} seconds.` : 'Recording';
@@ -91,8 +92,13 @@ export function VoiceRecorder({
       </Text>
       <LiveMeter recorder={recorder} />
       <HoldToRecord recorder={recorder} recording={dirty} />
-      <Text variant="label" color={dirty ? 'dangerText' : 'secondary'} align="center">
-        {dirty ? whileRecording : 'Hold to record, and let go to finish'}
+      <Text
+        role={error ? 'alert' : undefined}
+        variant="label"
+        color={dirty || error ? 'dangerText' : 'secondary'}
+        align="center"
+      >
+        {dirty ? whileRecording : (error ?? 'Hold to record, and let go to finish')}
       </Text>
       <Button
         variant="link"
@@ -100,7 +106,6 @@ export function VoiceRecorder({
         label={dirty ? 'Stop recording' : 'Start recording'}
         onPress={() => (dirty ? recorder.stop() : void recorder.start())}
       />
-      {state.phase === 'idle' && state.error && <Banner tone="error" message={state.error} />}
     </View>
   );
 }
