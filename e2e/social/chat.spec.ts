@@ -70,7 +70,7 @@ test('acceptance 12: messages written in airplane mode survive a restart, and ar
   await expect(button(ada.page, "Play Ben's voice message")).toBeVisible();
 
   await ada.page.context().setOffline(true);
-  await expect(ada.page.getByText(/offline/i)).toBeVisible();
+  await expect(ada.page.getByText("You're offline. Reconnecting…")).toBeVisible();
   await expect(button(ada.page, 'Start an audio room')).toBeDisabled();
   await sendText(ada.page, 'First');
   await sendVoice(ada.page, 2);
@@ -179,7 +179,7 @@ test('a queued message to a match that has ended stays visible with its reason',
   await expect(page.getByText('See you on Friday')).toBeHidden();
 });
 
-test('a long chat opens at its end and loads its history without losing the place', async ({
+test('a long chat opens at its end, follows new messages and scrolls back through its history', async ({
   openMember,
   makeMember,
   database: _,
@@ -204,4 +204,60 @@ test('a long chat opens at its end and loads its history without losing the plac
   }
   await sendText(page, 'Back to the present');
   await expect(messages(page).getByText('Back to the present')).toBeInViewport();
+});
+
+test('an expired media address is requested again, once', async ({ openMember, makeMember }) => {
+  const [{ page, member }, ben] = await Promise.all([openMember(), makeMember({ firstName: 'Ben' })]);
+  const matchId = await match(member, ben);
+  await ben.sendVoiceMessage(matchId, makeVoice(8));
+  const path = `/media/${(await threadOf(ben, matchId))[0]?.audioKey}`;
+  let requested = 0;
+  let expiredUpTo = 1;
+  await page.route(
+    (url) => url.pathname === `${path}/url`,
+    (route) => {
+      requested += 1;
+      return route.continue();
+    },
+  );
+  await page.route(
+    (url) => url.pathname === path,
+    (route) => (requested > expiredUpTo ? route.continue() : route.fulfill({ status: 403 })),
+  );
+
+  await openChat(page, 'Ben');
+  await button(page, "Play Ben's voice message").click();
+  await expect(messages(page).getByText(/^0:0[1-7]$/)).toBeVisible();
+  expect(requested).toBe(2);
+
+  expiredUpTo = Infinity;
+  await page.reload();
+  await button(page, "Play Ben's voice message").click();
+  await expect(page.getByText("This recording couldn't be played.")).toBeVisible();
+  expect(requested).toBe(4);
+});
+
+test('signing out leaves no message, draft, recording or match on the device', async ({
+  openMember,
+  makeMember,
+}) => {
+  const [{ page, member }, ben] = await Promise.all([openMember(), makeMember({ firstName: 'Benedict' })]);
+  await ben.sendVoiceMessage(await match(member, ben));
+  await openChat(page, 'Benedict');
+  await page.route('**/media/upload-url', (route) => route.fulfill({ status: 503 }));
+  await sendVoice(page, 1);
+  await sendText(page, 'Behind the recording');
+  await messageBox(page).fill('A draft');
+  const kept = () =>
+    page.evaluate(async () =>
+      JSON.stringify([{ ...localStorage }, { ...sessionStorage }, await caches.keys()]),
+    );
+  const traces = ['Benedict', 'Behind the recording', 'A draft', '"kept"', member.token];
+  for (const trace of traces) await expect.poll(kept).toContain(trace);
+
+  await button(page, 'Back').click();
+  await tab(page, 'Me').click();
+  await button(page, 'Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  for (const trace of traces) await expect.poll(kept).not.toContain(trace);
 });

@@ -24,6 +24,7 @@ test('Discover plays one voice at a time, and a returned like becomes a match', 
   await button(page, "Play Ben's voice intro").click();
   await expect(button(page, "Pause Ben's voice intro")).toHaveAttribute('aria-busy', 'false');
   await button(page, "Play Dev's voice intro").click();
+  await expect(button(page, "Pause Dev's voice intro")).toHaveAttribute('aria-busy', 'false');
   await expect(page.getByRole('button', { name: /^Pause/ })).toHaveAccessibleName("Pause Dev's voice intro");
 
   await card('Dev').click();

@@ -28,7 +28,8 @@ export async function match(one: HeadlessMember, other: HeadlessMember) {
 
 export async function openChat(page: Page, firstName: string) {
   await tab(page, 'Matches').click();
-  await page.getByRole('button', { name: new RegExp(`^${firstName},`) }).click();
+  // By keyboard, since the toast for a new match may lie over the row.
+  await page.getByRole('button', { name: new RegExp(`^${firstName},`) }).press('Enter');
   await expect(page.getByRole('heading', { name: firstName, exact: true })).toBeVisible();
 }
 

@@ -50,7 +50,7 @@ export function ChatMenu({ match, visible, onClose, onEnded }: ChatMenuProps): R
         visible={chosen === 'report'}
         target={{ context: 'chat', contextId: match.id }}
         onClose={cancel}
-        onSubmitted={cancel}
+        onSubmitted={({ block }) => (block ? onEnded() : cancel())}
       />
       {userId && (
         <BlockDialog

@@ -2,7 +2,7 @@ import { VOICE_FIRST_HINT } from '@audio-dating/contracts/chat';
 import { TEXT } from '@audio-dating/contracts/limits';
 import { cleanText, countCharacters } from '@audio-dating/contracts/text';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextStyle, View } from 'react-native';
 import { useDraft } from '../../hooks/chat/useDraft';
 import { queueText } from '../../services/chat/outbox';
 import { size, space } from '../../theme';
@@ -49,19 +49,9 @@ export function Composer({ matchId, locked, onRecord }: ComposerProps): ReactNod
           limit={length >= COUNT_FROM ? TEXT.message : undefined}
           error={over > 0 ? `That's ${over} over the limit.` : null}
           containerStyle={styles.field}
-          style={[
-            styles.input,
-            { height: size.control - 2 + (Math.min(lines, MAX_LINES) - 1) * LINE_POINTS },
-          ]}
+          style={[styles.input, GROWS]}
         />
-        <IconButton
-          icon="mic"
-          label="Record a voice message"
-          variant={text ? 'tint' : 'primary'}
-          size={size.control}
-          onPress={onRecord}
-        />
-        {text !== '' && (
+        {text ? (
           <IconButton
             icon="arrow-up"
             label="Send"
@@ -69,6 +59,14 @@ export function Composer({ matchId, locked, onRecord }: ComposerProps): ReactNod
             size={size.control}
             disabled={over > 0}
             onPress={send}
+          />
+        ) : (
+          <IconButton
+            icon="mic"
+            label="Record a voice message"
+            variant="primary"
+            size={size.control}
+            onPress={onRecord}
           />
         )}
       </View>
@@ -79,5 +77,5 @@ export function Composer({ matchId, locked, onRecord }: ComposerProps): ReactNod
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   field: { flex: 1 },
-  input: { minHeight: 0 },
+  input: { minHeight: size.control - 2, maxHeight: 134 },
 });

@@ -112,7 +112,7 @@ export function ProfileViewScreen({
         visible={open === 'report'}
         target={{ context: 'profile', reportedId: userId }}
         onClose={close}
-        onSubmitted={leave}
+        onSubmitted={({ block }) => (block ? leave() : close())}
       />
       <BlockDialog
         visible={open === 'block'}
