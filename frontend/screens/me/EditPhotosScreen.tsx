@@ -12,7 +12,8 @@ export function EditPhotosScreen(): ReactNode {
   return (
     <Screen title="Photos">
       <Text color="secondary">
-        One to six photos. A date sees them only at the Reveal. Changes are saved as you go.
+        One to six photos. They show in Discover and at the Reveal, never during a date. Changes are saved as
+        you go.
       </Text>
       <PhotoGrid
         photoKeys={photoKeys}

@@ -9,8 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSectionForm } from '../../../hooks/profile/useSectionForm';
 import { useMe } from '../../../hooks/useMe';
 import { space } from '../../../theme';
-import { Banner, Button, Chip, Text } from '../../ui';
-import { ChipRow } from '../editing/ChipRow';
+import { Banner, Button, Chip, ChipGroup, Text } from '../../ui';
 import { EditorFrame, type Step } from '../editing/EditorFrame';
 import { type Movers, SortableList } from '../editing/SortableList';
 import { useUndo } from '../editing/useUndo';
@@ -113,7 +112,7 @@ export function PromptsEditor({ step }: { step?: Step }): ReactNode {
             </Text>
             <Button variant="light" icon="pencil" label="Answer this one" onPress={() => begin(false)} />
           </QuestionCard>
-          <ChipRow label="Question themes">
+          <ChipGroup role="group" aria-label="Question themes">
             {QUESTION_THEMES.map(({ icon, name }) => (
               <Chip
                 key={name}
@@ -123,7 +122,7 @@ export function PromptsEditor({ step }: { step?: Step }): ReactNode {
                 onPress={() => setDealt(questionAfter(offered, taken, name))}
               />
             ))}
-          </ChipRow>
+          </ChipGroup>
         </View>
       ) : (
         <Text variant="caption" color="secondary" align="center">
