@@ -64,4 +64,8 @@ schema.index(
   { name: 'discoverByGender' },
 );
 
+/** Ignores case and accents, for the console's search by name. */
+export const LOOSELY = { locale: 'en', strength: 1 };
+schema.index({ firstName: 1, _id: 1 }, { collation: LOOSELY });
+
 export const Profile = model<ProfileRecord>('Profile', schema);

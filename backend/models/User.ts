@@ -44,4 +44,7 @@ const schema = new Schema<UserRecord>(
   { versionKey: false },
 );
 
+schema.index({ createdAt: -1, _id: 1 });
+schema.index({ status: 1 });
+
 export const User = model<UserRecord>('User', schema);

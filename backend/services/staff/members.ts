@@ -4,7 +4,7 @@ import type { Evidence, MemberCase, MemberSummary } from '@audio-dating/contract
 import { AuditEntry } from '../../models/AuditEntry.ts';
 import { Case } from '../../models/Case.ts';
 import { Flag } from '../../models/Flag.ts';
-import { Profile } from '../../models/Profile.ts';
+import { LOOSELY, Profile } from '../../models/Profile.ts';
 import { Report } from '../../models/Report.ts';
 import { ReportEntry } from '../../models/ReportEntry.ts';
 import { User } from '../../models/User.ts';
@@ -17,26 +17,39 @@ import { loadMembers, toAuditItems, toStaffFlag, toStaffReports } from './views.
 /** The most reports, flags and past actions shown on one member's page. */
 const SHOWN = 100;
 
-/** Ignores case and accents. */
-const LOOSELY = { locale: 'en', strength: 1 };
-
 /** A range, not a pattern, so that nothing typed has a special meaning. */
 const startingWith = (text: string): { $gte: string; $lt: string } => ({ $gte: text, $lt: `${text}\uffff` });
 
-/** Members whose first name or email address starts with the text, or whose id it is. The newest come first. */
-export async function searchMembers(text: string, offset: number): Promise<Page<MemberSummary>> {
+/** The first `count` results. Each part comes in an index's order, so a common name costs no more than a rare one. */
+async function firstFound(text: string, count: number): Promise<string[]> {
   const typed = text.toLowerCase();
-  const named = text
-    ? await Profile.distinct('_id', { firstName: startingWith(text) }).collation(LOOSELY)
-    : [];
-  const query = User.find({
-    status: { $ne: 'deleted' },
-    $or: [{ _id: { $in: [...named, typed] } }, { authId: startingWith(typed) }],
-  });
-  return pageFrom(offset, query.select('_id').sort({ createdAt: -1, _id: 1 }).lean(), async (users) => {
-    const ids = users.map((user) => user._id);
-    return ids.map(await loadMembers(ids));
-  });
+  const status = { $ne: 'deleted' } as const;
+  const parts = text
+    ? [
+        User.find({ _id: typed, status }, '_id').lean(),
+        Profile.find({ firstName: startingWith(text) }, '_id')
+          .collation(LOOSELY)
+          .sort('firstName _id')
+          .limit(count)
+          .lean(),
+        User.find({ authId: startingWith(typed), status }, '_id')
+          .sort('authId')
+          .limit(count)
+          .lean(),
+      ]
+    : [User.find({ status }, '_id').sort('-createdAt _id').limit(count).lean()];
+  const found: { _id: string }[][] = await Promise.all(parts);
+  return [...new Set(found.flat().map(({ _id }) => _id))].slice(0, count);
+}
+
+/** Members whose id is the text, or whose first name or email address starts with it. With no text, the newest. */
+export function searchMembers(text: string, offset: number): Promise<Page<MemberSummary>> {
+  const query = {
+    skip: (start: number) => ({
+      limit: async (rows: number) => (await firstFound(text, start + rows)).slice(start),
+    }),
+  };
+  return pageFrom(offset, query, async (ids) => ids.map(await loadMembers(ids)));
 }
 
 export async function memberCase(ctx: Context, memberId: string): Promise<MemberCase> {

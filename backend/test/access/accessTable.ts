@@ -54,6 +54,9 @@ export const ROUTE_ROWS: Record<string, RouteRow | RouteRow[]> = {
     statuses: anyone(400),
     body: () => ({ email: 'ana@example.test', code: '123456' }),
   },
+  // The test server has the demo turned off.
+  'POST /auth/demo': { statuses: anyone(404) },
+  'POST /me/demo-verification': { statuses: anyActive(404) },
   'POST /auth/passkey/options': { statuses: anyone(200) },
   'POST /auth/passkey/verify': { statuses: anyone(400) },
   'GET /.well-known/apple-app-site-association': { statuses: anyone(200) },

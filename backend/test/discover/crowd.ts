@@ -8,15 +8,19 @@ import { Match } from '../../models/Match.ts';
 import { Profile, type ProfileRecord } from '../../models/Profile.ts';
 import { User } from '../../models/User.ts';
 
+const keys = new Map<string, string>();
+const keyOf = (hobby: string) => keys.get(hobby) ?? keys.set(hobby, hobbyKey(hobby)).get(hobby)!;
+
 /** Stores listed members in bulk, where making each through the API would take too long. They have no files. */
 export async function seedMembers(people: Partial<ProfileRecord>[]) {
+  const birthDate = birthDateFor(30);
   const profiles = people.map((person) => {
     const profile = {
       _id: randomUUID() as string,
       firstName: 'Sam',
       gender: 'man' as const,
       seeking: [...GENDERS],
-      birthDate: birthDateFor(30),
+      birthDate,
       ageMin: 18,
       ageMax: 99,
       cityId: '2643743',
@@ -27,7 +31,7 @@ export async function seedMembers(people: Partial<ProfileRecord>[]) {
       voiceIntroSec: 6,
       whatMatters: '',
       hobbies: [],
-      hobbyKeys: (person.hobbies ?? []).map(hobbyKey),
+      hobbyKeys: (person.hobbies ?? []).map(keyOf),
       prompts: [],
       songs: [],
       shows: [],
@@ -50,7 +54,10 @@ export async function seedMembers(people: Partial<ProfileRecord>[]) {
     demo: false,
     createdAt: new Date(),
   }));
-  await Promise.all([Profile.insertMany(profiles, { lean: true }), User.insertMany(users, { lean: true })]);
+  await Promise.all([
+    Profile.collection.insertMany(profiles as never[]),
+    User.collection.insertMany(users as never[]),
+  ]);
   return profiles;
 }
 

@@ -9,7 +9,12 @@ import { Banner, EmptyState, ErrorState, LoadingState } from '../ui';
 import { MessageBubble } from './MessageBubble';
 import { UnsentBubble } from './UnsentBubble';
 
-const FROM_THE_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+// An animated scroll stops short when rows are measured on its way.
+const FROM_THE_BOTTOM = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
 
 const isStored = (row: ThreadRow) => 'seq' in row;
 
@@ -19,9 +24,10 @@ export function MessageList({ thread, partner }: { thread: Thread; partner: Matc
   const list = useRef<FlashListRef<ThreadRow>>(null);
 
   const last = rows.at(-1);
-  const justWritten = last && !isStored(last) ? last.clientId : null;
+  const isMine = (row: ThreadRow): boolean => !isStored(row) || row.senderId === myId;
+  const justWritten = last && isMine(last) ? `${last.clientId} ${isStored(last)}` : null;
   useEffect(() => {
-    if (justWritten) list.current?.scrollToEnd();
+    if (justWritten) list.current?.scrollToEnd({ animated: false });
   }, [justWritten]);
 
   if (rows.length === 0) {
@@ -53,7 +59,7 @@ export function MessageList({ thread, partner }: { thread: Thread; partner: Matc
         role="log"
         tabIndex={0}
         data={rows}
-        keyExtractor={(row) => (isStored(row) ? row.id : row.clientId)}
+        keyExtractor={(row) => (isStored(row) && !isMine(row) ? row.id : row.clientId)}
         getItemType={(row) => row.type}
         renderItem={({ item }) =>
           isStored(item) ? (

@@ -1,0 +1,93 @@
+import { signedOut, store } from '../../store';
+import { selectOutbox } from '../../store/outbox';
+import { ApiFailure, NO_ANSWER } from '../ApiFailure';
+import { online } from '../connectivity';
+import { http } from '../http';
+import { localFiles } from '../localFiles';
+import { sessionToken } from '../sessionToken';
+import { uploadMedia } from '../uploads';
+import { queueText, queueVoice, retryMessage, startOutbox } from './outbox';
+
+jest.mock('../uploads');
+jest.mock('../localFiles', () => ({
+  localFiles: { keep: async () => 'kept.m4a', open: async () => ({}), remove: jest.fn() },
+}));
+
+const recording = { file: {}, durationSec: 3 };
+const unsent = () => selectOutbox(store.getState());
+const settle = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+const refusal = (code, status) => new ApiFailure({ code, message: `Because ${code}` }, status);
+let post, stop;
+const posted = () => post.mock.calls.map(([, body]) => body.text ?? body.audioKey);
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  sessionToken.set(`token-${expect.getState().currentTestName}`);
+  store.dispatch(signedOut());
+  online.set(true);
+  let uploads = 0;
+  uploadMedia.mockImplementation(async () => `key ${++uploads}`);
+  localFiles.remove.mockClear();
+  post = jest
+    .spyOn(http, 'post')
+    .mockReset()
+    .mockResolvedValue({ data: { matchId: 'ben', seq: 1 } });
+  stop = startOutbox();
+});
+afterEach(() => stop());
+
+test('messages written offline outlive a restart and go in order', async () => {
+  online.set(false);
+  await queueVoice('ben', recording);
+  await queueText('ben', 'Second');
+  stop();
+  store.dispatch(signedOut());
+  stop = startOutbox();
+  await settle();
+  expect(posted()).toEqual([]);
+
+  online.set(true);
+  await settle();
+  expect(posted()).toEqual(['key 1', 'Second']);
+  expect(unsent()).toEqual([]);
+  expect(localFiles.remove).toHaveBeenCalledWith('kept.m4a');
+});
+
+test.each([new ApiFailure(NO_ANSWER), refusal('unavailable', 503), refusal('rate_limited', 429)])(
+  'after $code the same message goes again, and only its own thread waits',
+  async (failure) => {
+    online.set(false);
+    await queueText('ben', `First ${failure.code}`);
+    await queueText('ben', 'Second');
+    await queueText('cleo', 'Elsewhere');
+    post.mockRejectedValueOnce(failure);
+    online.set(true);
+    await settle();
+    expect(posted().slice(1)).toEqual(['Elsewhere']);
+
+    await settle(5000);
+    expect(post.mock.calls[2]).toEqual(post.mock.calls[0]);
+    expect(posted().slice(3)).toEqual(['Second']);
+  },
+);
+
+test('a refused recording keeps its file and reason, holds nothing up, and can be retried', async () => {
+  post.mockRejectedValueOnce(refusal('silent_recording', 422));
+  await queueVoice('ben', recording);
+  await queueText('ben', 'Next');
+  await settle(60_000);
+  expect(posted()).toEqual(['key 1', 'Next']);
+  expect(unsent()).toMatchObject([{ refusal: 'Because silent_recording' }]);
+  expect(localFiles.remove).not.toHaveBeenCalled();
+
+  await retryMessage(unsent()[0]);
+  await settle();
+  expect(unsent()).toEqual([]);
+});
+
+test('an upload that expired while the message waited is made again', async () => {
+  post.mockRejectedValueOnce(new ApiFailure(NO_ANSWER)).mockRejectedValueOnce(refusal('upload_missing', 400));
+  await queueVoice('ben', recording);
+  await settle(5000);
+  expect(posted()).toEqual(['key 1', 'key 1', 'key 2']);
+});
