@@ -68,7 +68,7 @@ export class Cluster<Calls extends Handlers<Calls>> {
     if (serverId === this.id) return (await this.handlers[name](...args)) as Result<Calls[Name]>;
     if (!this.peers.has(serverId)) await this.reload();
     const peer = this.peers.get(serverId);
-    if (!peer) throw new Error('That server has gone');
+    if (!peer) throw new Refusal(503, 'unavailable', 'The server is restarting. Please try again.');
     return (await this.link.send(peer.url, { to: serverId, name, args })) as Result<Calls[Name]>;
   }
 

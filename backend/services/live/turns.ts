@@ -24,7 +24,7 @@ export async function insist(stopped: AbortSignal, task: () => Promise<unknown>)
       await task();
       return;
     } catch (error) {
-      if (error instanceof Refusal) throw error;
+      if (error instanceof Refusal && error.status < 500) throw error;
       await sleep(RETRY_MS, undefined, { signal: stopped });
     }
   }
