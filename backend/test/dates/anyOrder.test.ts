@@ -36,7 +36,10 @@ test('10,000 random orders of events break no promise and leave nobody stuck', (
         if (broken) throw new Error(`After ${name} by ${id}: ${broken}`);
       }
       // With no more help from anyone, timers alone end every date, and Join then works for everyone.
-      for (const ms of [180_000, 60_000, 60_000]) (world.pass(ms), world.fireTimers());
+      for (const ms of [180_000, 60_000, 60_000]) {
+        world.pass(ms);
+        world.fireTimers();
+      }
       for (const date of world.dates.values()) seen.add(`${date.endReason} ${date.outcome}`);
       for (const id of MEMBERS) world.join(id);
       const nobodyStuck = [...world.seats.values()].every((seat) => seat.activity === 'waiting');
