@@ -36,7 +36,7 @@ test('a new member gets from Welcome to a first date through the screens alone',
   await page.getByRole('radio', { name: 'Woman' }).click();
   await continueTo('Who would you like to meet?');
   await page.getByRole('checkbox', { name: 'Men', exact: true }).click();
-  await continueTo('What ages are you open to?');
+  await continueTo('Which ages suit you?');
   await continueTo('Where do you live?');
   await page.getByLabel('Search for your city').fill('münchen');
   await page.getByRole('button', { name: /^Munich/ }).click();

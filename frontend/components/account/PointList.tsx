@@ -29,6 +29,13 @@ export function PointList({ points }: { points: Point[] }): ReactNode {
 const styles = StyleSheet.create({
   list: { gap: space.lg },
   point: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  badge: { padding: 10, borderRadius: radius.pill, backgroundColor: colors.primaryTint },
+  badge: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.primaryTint,
+  },
   words: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { colors, radius } from '../../theme';
 import { StepLayout } from '../onboarding/StepLayout';
 import { Button, Icon } from '../ui';
 
@@ -27,5 +27,12 @@ export function VerificationOutcome({ verified, onDone }: { verified: boolean; o
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  seal: { padding: space.xxl, borderRadius: radius.pill, backgroundColor: colors.primaryTint },
+  seal: {
+    width: 136,
+    height: 136,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.primaryTint,
+  },
 });
