@@ -1,12 +1,6 @@
 import { STARTERS } from '@audio-dating/contracts/starters';
 import type { Page } from '@playwright/test';
-import {
-  expectSilence,
-  expectToHear,
-  lineCounts,
-  liveMicrophones,
-  microphoneFile,
-} from '../support/audio.ts';
+import { expectSilence, expectToHear, lineCounts, liveMicrophones } from '../support/audio.ts';
 import { expectAccessible } from '../support/fixtures.ts';
 import {
   button,
@@ -18,6 +12,7 @@ import {
   highVoice,
   joinQueue,
   leave,
+  MICROPHONES,
   pairUp,
   secondsShown,
   test,
@@ -83,7 +78,7 @@ test('acceptance 3: two queued members enter a blind date at 3:00, with no name 
 test('the first Join explains the date and checks the microphone; waiting is honest and sends no audio', async ({
   openDater,
 }) => {
-  const { page } = await openDater({ microphone: microphoneFile('low') });
+  const { page } = await openDater({ microphone: MICROPHONES.low });
   await expect(button(page, 'Join queue')).toBeEnabled();
   await expectAccessible(page);
   await button(page, 'Join queue').click();
@@ -139,7 +134,7 @@ test('a device clock ten minutes wrong shows the right countdown', async ({ star
 });
 
 test('five dates in a row each have audio both ways', async ({ openDater, makeMember }) => {
-  const { page } = await openDater({ microphone: microphoneFile('low') });
+  const { page } = await openDater({ microphone: MICROPHONES.low });
   await joinQueue(page);
   for (const firstName of ['Ben', 'Cal', 'Dev', 'Eli', 'Fin']) {
     const partner = await makeMember({ firstName });

@@ -7,6 +7,8 @@ import { expect, test as base, type PageOptions } from '../support/fixtures.ts';
 
 export { expect };
 
+export const MICROPHONES = { low: microphoneFile('low'), high: microphoneFile('high') };
+
 type Options = MemberOptions & PageOptions;
 
 /** A member at a screen, whose page has the audio probe. */
@@ -64,8 +66,8 @@ export const test = base.extend<Fixtures>({
   openCouple: ({ openDater }, use) =>
     use(async (options = {}) => {
       const [ada, ben] = await Promise.all([
-        openDater({ firstName: 'Ada', microphone: microphoneFile('low'), ...options.ada }),
-        openDater({ firstName: 'Ben', microphone: microphoneFile('high'), ...options.ben }),
+        openDater({ firstName: 'Ada', microphone: MICROPHONES.low, ...options.ada }),
+        openDater({ firstName: 'Ben', microphone: MICROPHONES.high, ...options.ben }),
       ]);
       return { ada, ben };
     }),
