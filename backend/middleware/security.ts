@@ -31,10 +31,12 @@ export function securityHeaders(settings: Settings): RequestHandler {
 
 /**
  * The fixed sign-in code is safe only while nobody else can call. A tunnel, or a web page that points its own
- * name at 127.0.0.1, would reach a loopback server under another host name.
+ * name at 127.0.0.1, would reach a loopback server under another host name, and a proxy names its caller.
  */
 export const loopbackNamesOnly: RequestHandler = (req, _res, next) => {
-  if (isLoopback(req.hostname)) return next();
+  // `req.hostname` believes X-Forwarded-Host, which such a page can set, so the Host header is checked as well.
+  const dialled = URL.parse(`http://${req.get('Host')}`)?.hostname ?? '';
+  if ([dialled, req.hostname, ...req.ips].every(isLoopback)) return next();
   throw new Refusal(
     403,
     'wrong_host',

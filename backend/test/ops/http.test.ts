@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { HeadlessMember } from '../../headless/HeadlessMember.ts';
 import { User } from '../../models/User.ts';
@@ -65,9 +67,16 @@ test('answers are not cached, framed or sniffed, and pages may reach only this s
   expect(headers.get('content-security-policy')).not.toMatch(/https?:|\*|unsafe-eval/);
 });
 
-test('local mode does not answer through a tunnel, where anyone could use the fixed code', async () => {
-  const headers = { 'x-forwarded-host': 'tunnel.example.test' };
-  expect(await refusal(fetch(`${server.url}/auth/options`, { headers }))).toEqual([403, 'wrong_host']);
+test.each([
+  [{ 'x-forwarded-host': 'tunnel.example.test' }, 403],
+  [{ host: 'page.example.test' }, 403],
+  [{ host: 'page.example.test', 'x-forwarded-host': 'localhost' }, 403],
+  [{ 'x-forwarded-for': '203.0.113.7' }, 403],
+  [{ 'x-forwarded-for': '127.0.0.1' }, 200],
+])('local mode, where the fixed code works, answers only this machine: %j', async (headers, status) => {
+  // fetch cannot set Host.
+  const [response] = await once(get(`${server.url}/auth/options`, { headers }), 'response');
+  expect(response.resume().statusCode).toBe(status);
 });
 
 test('without METRICS_TOKEN there are no metrics', async () => {
