@@ -15,6 +15,9 @@ test('a bad address and a wrong code are refused in place, and a pasted code sig
   await page.keyboard.press('Enter');
   await expect(page.getByRole('alert')).toHaveText('Enter an email address like name@example.com.');
 
+  await askForCode(page, member.email);
+  await expect(page).toHaveURL(/\/app\/code$/);
+  await page.reload();
   await askForCode(page, ` ${member.email.toUpperCase()} `);
   await codeField(page).fill('123456');
   await expect(page.getByRole('alert')).toContainText('code');

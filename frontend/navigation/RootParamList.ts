@@ -8,7 +8,7 @@ export type TabParamList = { Home: undefined; Discover: undefined; Matches: unde
 
 export type EntryParamList = {
   Welcome: undefined;
-  Code: { email: string };
+  Code: undefined;
   Onboarding: undefined;
   AgeRefused: undefined;
   Restricted: undefined;

@@ -29,7 +29,7 @@ export function WelcomeScreen(): ReactNode {
   });
   const submit = form.handleSubmit(({ email }) =>
     request.mutate(email, {
-      onSuccess: () => navigation.navigate('Code', { email }),
+      onSuccess: () => navigation.navigate('Code'),
       onError: ({ message }) => form.setError('email', { message }),
     }),
   );
