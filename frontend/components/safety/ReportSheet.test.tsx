@@ -5,6 +5,7 @@ import { online } from '../../services/connectivity';
 import { http } from '../../services/http';
 import { sessionToken } from '../../services/sessionToken';
 import { readyMember, renderScreen } from '../../test/renderScreen';
+import { SignOutDialog } from '../signIn/SignOutDialog';
 import { ReportSheet } from './ReportSheet';
 import { SafetyLayer } from './SafetyLayer';
 
@@ -54,6 +55,25 @@ test('offline, the member moves on at once, and the same report goes when the se
   expect(sent.at(-1)).toMatchObject({ ...target, reason: 'scam', note: 'He asked for money', block: false });
   expect(new Set(sent.map(({ clientId }) => clientId)).size).toBe(1);
   await waitFor(async () => expect(await accountStorage.get('reports')).toEqual([]));
+});
+
+test('signing out warns of a report that an earlier run left unsent, until it has gone', async () => {
+  await accountStorage.set('reports', [{ ...target, reason: 'scam', clientId: 'left' }]);
+  online.set(false);
+  post.mockRejectedValue(new ApiFailure(NO_ANSWER));
+  renderScreen(
+    <>
+      <SafetyLayer />
+      <SignOutDialog visible onClose={jest.fn()} />
+    </>,
+  );
+  await screen.findByText("Your report hasn't been sent");
+  expect(screen.getByRole('button', { name: 'Sign out anyway' })).toBeTruthy();
+
+  post.mockResolvedValue({});
+  act(() => online.set(true));
+  await screen.findByRole('button', { name: 'Sign out' });
+  expect(screen.queryByText("Your report hasn't been sent")).toBeNull();
 });
 
 test('a refused report shows the cause and the note until the member discards it', async () => {

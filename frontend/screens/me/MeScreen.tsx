@@ -6,12 +6,12 @@ import { Avatar } from '../../components/media/Avatar';
 import { SECTION_ROUTES } from '../../components/profile/editing/sectionRoutes';
 import { STORY } from '../../components/profile/story';
 import { DraftMark, StoryCard } from '../../components/profile/StoryCard';
-import { Button, Dialog, type IconName, ListRow, Screen, Text } from '../../components/ui';
+import { SignOutDialog } from '../../components/signIn/SignOutDialog';
+import { Button, type IconName, ListRow, Screen, Text } from '../../components/ui';
 import { useDrafts } from '../../hooks/profile/useDrafts';
 import { useOwnProfile } from '../../hooks/profile/useOwnProfile';
 import { useMe } from '../../hooks/useMe';
 import { clockText } from '../../services/clockText';
-import { signOut } from '../../services/session';
 import type { SectionName } from '../../store/profileDrafts';
 import { space } from '../../theme';
 
@@ -120,13 +120,7 @@ export function MeScreen(): ReactNode {
         <ListRow danger icon="trash" label="Delete account" onPress={() => navigate('DeleteAccount')} />
       </Group>
 
-      <Dialog
-        visible={signingOut}
-        title="Sign out?"
-        message="Drafts and unsent messages on this device will be erased."
-        confirm={{ label: 'Sign out', variant: 'danger', onPress: () => void signOut() }}
-        onClose={() => setSigningOut(false)}
-      />
+      <SignOutDialog visible={signingOut} onClose={() => setSigningOut(false)} />
     </Screen>
   );
 }

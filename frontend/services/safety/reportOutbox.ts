@@ -18,6 +18,9 @@ export type Receipt = { report: ReportRequest } & (
 
 export const receipt = createSignal<Receipt | null>(null);
 
+/** How many reports are kept on the device, and would go with it at sign-out. */
+export const unsentReports = createSignal(0);
+
 let lastChange: Promise<unknown> = Promise.resolve();
 let sending: Promise<void> = Promise.resolve();
 let retry: ReturnType<typeof setTimeout> | undefined;
@@ -26,7 +29,11 @@ const kept = async (): Promise<ReportRequest[]> => (await accountStorage.get<Rep
 
 /** Changes take turns, so that none overwrites another. */
 function changeKept(change: (reports: ReportRequest[]) => ReportRequest[]): Promise<void> {
-  const done = lastChange.then(async () => accountStorage.set(KEPT, change(await kept())));
+  const done = lastChange.then(async () => {
+    const reports = change(await kept());
+    await accountStorage.set(KEPT, reports);
+    unsentReports.set(reports.length);
+  });
   lastChange = done.catch(() => {});
   return done;
 }
@@ -93,10 +100,13 @@ export function dismissReceipt(): void {
 /** Sends what an earlier run left, and again whenever the server is back. Returns the way to stop. */
 export function startReportOutbox(): () => void {
   const stops = [online.subscribe((up) => up && void sendKeptReports()), beforeSignOut(sendKeptReports)];
+  // Counts what an earlier run left.
+  changeKept((reports) => reports).catch(() => {});
   void sendKeptReports();
   return () => {
     stops.forEach((stop) => stop());
     clearTimeout(retry);
     receipt.set(null);
+    unsentReports.set(0);
   };
 }
