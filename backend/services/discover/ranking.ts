@@ -1,5 +1,4 @@
 import type { Preferences } from '@audio-dating/contracts/preferences';
-import type { PipelineStage } from 'mongoose';
 import { discoverKey } from '../../models/discoverKeys.ts';
 import { Profile } from '../../models/Profile.ts';
 
@@ -18,25 +17,27 @@ function agesFit({ age, ageMin, ageMax }: Seeker, now: Date): object {
   };
 }
 
-/** One index scan for each of the seeker's hobbies; the number of scans that find a member is their score. */
+async function withHobby(seeker: Seeker, hobbyKey: string, now: Date): Promise<string[]> {
+  const keys = seeker.seeking.map((gender) => discoverKey(gender, seeker.gender, hobbyKey));
+  const [found] = await Profile.aggregate<{ ids: string[] }>()
+    .match({ discoverKeys: { $in: keys }, ...agesFit(seeker, now) })
+    .group({ _id: null, ids: { $push: '$_id' } });
+  return found?.ids ?? [];
+}
+
+/** One index scan for each hobby, side by side. Counting here takes half the time of one query that does it all. */
 async function sharingHobbies(seeker: Seeker, skip: string[], count: number, now: Date): Promise<string[]> {
-  const [first, ...others] = seeker.hobbyKeys.map(
-    (hobbyKey): [PipelineStage.Match, PipelineStage.Project] => {
-      const keys = seeker.seeking.map((gender) => discoverKey(gender, seeker.gender, hobbyKey));
-      return [{ $match: { discoverKeys: { $in: keys }, ...agesFit(seeker, now) } }, { $project: { _id: 1 } }];
-    },
-  );
-  if (!first) return [];
-  const ranked = await Profile.aggregate<{ _id: string }>([
-    ...first,
-    ...others.map((pipeline) => ({ $unionWith: { coll: Profile.collection.name, pipeline } })),
-    { $group: { _id: '$_id', shared: { $sum: 1 } } },
-    { $sort: { shared: -1, _id: 1 } },
-    { $limit: count + skip.length },
-    { $match: { _id: { $nin: skip } } },
-    { $limit: count },
-  ]);
-  return ranked.map(({ _id }) => _id);
+  const scans = await Promise.all(seeker.hobbyKeys.map((hobbyKey) => withHobby(seeker, hobbyKey, now)));
+  const shared = new Map<string, number>();
+  for (const ids of scans) for (const id of ids) shared.set(id, (shared.get(id) ?? 0) + 1);
+  for (const id of skip) shared.delete(id);
+
+  const byScore = scans.map((): string[] => []);
+  for (const [id, score] of shared) byScore[scans.length - score]?.push(id);
+  // Equals go by their random ids, since the index's own order would always favour the oldest.
+  return byScore
+    .reduce((best, equals) => (best.length < count ? best.concat(equals.sort()) : best), [])
+    .slice(0, count);
 }
 
 async function anyWhoFit(seeker: Seeker, skip: string[], count: number, now: Date): Promise<string[]> {

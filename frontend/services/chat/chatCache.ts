@@ -2,7 +2,7 @@ import type { Page } from '@audio-dating/contracts/api';
 import type { ChatMessage, MatchSummary } from '@audio-dating/contracts/chat';
 import { infiniteQueryOptions, type QueryKey, queryOptions } from '@tanstack/react-query';
 import { accountStorage } from '../accountStorage';
-import { http } from '../http';
+import { type ApiFailure, http } from '../http';
 import { pagedList, withoutItems } from '../paging';
 import { queryClient } from '../queryClient';
 import { mergeMessages } from './thread';
@@ -14,7 +14,9 @@ export const matchesQuery = infiniteQueryOptions({
   ...pagedList<MatchSummary>('/matches'),
 });
 
-export const matchQuery = (matchId: string) =>
+type Query<Data> = ReturnType<typeof queryOptions<Data, ApiFailure, Data, string[]>>;
+
+export const matchQuery = (matchId: string): Query<MatchSummary> =>
   queryOptions({
     queryKey: ['chat', 'match', matchId],
     queryFn: async () => (await http.get<MatchSummary>(`/matches/${matchId}`)).data,
@@ -30,7 +32,7 @@ async function withPage(matchId: string, cursor?: number): Promise<ChatMessage[]
 }
 
 /** The loaded part of a thread, oldest first. A refetch asks only for its newest page. */
-export const threadQuery = (matchId: string) =>
+export const threadQuery = (matchId: string): Query<ChatMessage[]> =>
   queryOptions({
     queryKey: ['chat', 'thread', matchId],
     queryFn: () => withPage(matchId),
