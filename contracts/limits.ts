@@ -39,6 +39,8 @@ export const QUEUE = {
   /** From this many early leaves in one Happy Hour on, each brings a wait before the next date. */
   earlyLeavesBeforeWait: 3,
   cooldownSec: 300,
+  /** A member who is queued again unasked has this long to take a break before the next date. */
+  breatherSec: 4,
   /** A member left unpaired for this long is told that nobody waiting fits. */
   nobodyFitsSec: 8,
 } as const;

@@ -1,6 +1,7 @@
 import { dates } from './dates.ts';
 import type { Connection, LiveContext } from '../live/liveContext.ts';
-import { readSeat } from '../live/seats.ts';
+import { leaveAfterVoid } from '../live/seatRules.ts';
+import { changeSeat, readSeat } from '../live/seats.ts';
 import { insist } from '../live/turns.ts';
 
 /** Stops a call's audio on whichever server carries it, without the database. False if the member is not on it. */
@@ -11,7 +12,10 @@ export async function cutAudio(live: LiveContext, userId: string, callId: string
 
 /** Records a Leave whose audio has been cut, however long the database takes to come back. */
 export async function leaveDate(live: LiveContext, userId: string, dateId: string, at: Date): Promise<void> {
-  await insist(live.stopped, () => dates.commit(live, dateId, { type: 'leave', userId, at }));
+  await insist(live.stopped, async () => {
+    const date = await dates.commit(live, dateId, { type: 'leave', userId, at });
+    if (date.phase === 'void') await changeSeat(userId, leaveAfterVoid);
+  });
 }
 
 export async function setReportSheet(

@@ -5,7 +5,7 @@ import { partnerOf, seatOf } from '../live/callRules.ts';
 import { Calls } from '../live/calls.ts';
 import type { LiveContext } from '../live/liveContext.ts';
 import { afterDate, isFinishedFor, toLateReveal } from '../live/seatRules.ts';
-import { changeSeat } from '../live/seats.ts';
+import { changeSeat, withoutDeadSocket } from '../live/seats.ts';
 import { profileFor } from '../profiles/views.ts';
 import { applyToDate, canMatch, type DateCommand, isReportSheetOpen, isTalking } from './dateRules.ts';
 import { endedReasonOf } from './dateView.ts';
@@ -35,8 +35,16 @@ async function announceTo(
 
 async function moveOn(live: LiveContext, userId: string, date: BlindDateRecord): Promise<void> {
   await changeSeat(userId, async (seat) =>
-    seat.callId === date._id ? afterDate(seat, date, await newPlace(live, userId)) : seat,
+    seat.callId === date._id
+      ? afterDate(withoutDeadSocket(live, seat), date, await newPlace(live, userId))
+      : seat,
   );
+}
+
+export async function settleDate(live: LiveContext, date: BlindDateRecord): Promise<void> {
+  if (date.outcome === 'match') await createMatch(live, date.userA, date.userB, 'happyHour');
+  const finished = date.members.filter((userId) => isFinishedFor(date, userId));
+  await Promise.all(finished.map((userId) => moveOn(live, userId, date)));
 }
 
 export const dates = new Calls<BlindDateRecord, DateCommand>({
@@ -53,9 +61,5 @@ export const dates = new Calls<BlindDateRecord, DateCommand>({
   async announce(live, before, date) {
     await Promise.all(date.members.map((userId) => announceTo(live, userId, before, date)));
   },
-  async settle(live, date) {
-    if (date.outcome === 'match') await createMatch(live, date.userA, date.userB, 'happyHour');
-    const finished = date.members.filter((userId) => isFinishedFor(date, userId));
-    await Promise.all(finished.map((userId) => moveOn(live, userId, date)));
-  },
+  settle: settleDate,
 });

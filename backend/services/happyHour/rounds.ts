@@ -4,11 +4,11 @@ import { fitEachOther } from '@audio-dating/contracts/preferences';
 import { HappyHourSession, type HappyHourSessionRecord } from '../../models/HappyHourSession.ts';
 import { LiveSeat, type LiveSeatRecord } from '../../models/LiveSeat.ts';
 import { startDate } from '../dates/startDate.ts';
-import { secondsAfter } from '../live/callRules.ts';
+import { isDue, secondsAfter } from '../live/callRules.ts';
 import { refresh } from '../live/calls.ts';
 import type { LiveContext } from '../live/liveContext.ts';
-import { canBePaired, toIdle } from '../live/seatRules.ts';
-import { changeSeat } from '../live/seats.ts';
+import { afterCooldown, canBePaired, toIdle } from '../live/seatRules.ts';
+import { changeSeat, withoutDeadSocket } from '../live/seats.ts';
 import { choosePairs, type Pair } from './choosePairs.ts';
 import { ENDLESS_SESSION_SEC } from './places.ts';
 import { awaitingReveal, barredAmong, loadCandidates } from './pool.ts';
@@ -87,9 +87,10 @@ async function pairWaiting(live: LiveContext, sessionId: string, waiting: LiveSe
   const paired = new Set(pairs.flat());
   const longAgo = secondsAfter(now, -QUEUE.nobodyFitsSec);
   const leftOver = ready.filter(
-    (seat) =>
-      !paired.has(seat) && !seat.nobodyFits && (seat.place!.cooldownUntil ?? seat.place!.joinedAt) <= longAgo,
+    (seat) => !paired.has(seat) && !seat.nobodyFits && seat.place!.joinedAt <= longAgo,
   );
+  const rested = waiting.filter((seat) => isDue(seat.place!.cooldownUntil, now));
+  await changeAll(live, rested, afterCooldown);
   await changeAll(live, leftOver, (seat) => ({ ...seat, nobodyFits: true }));
 }
 
@@ -109,7 +110,9 @@ async function runRound(live: LiveContext, session: HappyHourSessionRecord): Pro
   }
   if (!session.endsAt) {
     const longAgo = secondsAfter(live.clock.now(), -ENDLESS_SESSION_SEC);
-    const abandoned = waiting.filter((seat) => !seat.device?.socketId && seat.place!.joinedAt < longAgo);
+    const abandoned = waiting.filter(
+      (seat) => !withoutDeadSocket(live, seat).device?.socketId && seat.place!.joinedAt < longAgo,
+    );
     await changeAll(live, abandoned, toIdle);
   }
   if (!live.cluster.draining) await pairWaiting(live, session._id, waiting);

@@ -3,13 +3,14 @@ import { AudioRoom } from '../../models/AudioRoom.ts';
 import type { BlindDateRecord } from '../../models/BlindDate.ts';
 import type { LiveSeatRecord } from '../../models/LiveSeat.ts';
 import { Match } from '../../models/Match.ts';
+import { settleDate } from '../dates/dates.ts';
 import { showsProfile, viewOfDate } from '../dates/dateView.ts';
 import { inviteTo, roomPartnerFor } from '../rooms/rooms.ts';
 import { profileFor } from '../profiles/views.ts';
 import { partnerOf, seatOf, toCallSide } from './callRules.ts';
 import { hostOf } from './lines.ts';
 import type { Connection, LiveContext } from './liveContext.ts';
-import { isEngaged, isHeldBy } from './seatRules.ts';
+import { isEngaged, isFinishedFor, isHeldBy } from './seatRules.ts';
 import { dateOfSeat, readSeat } from './seats.ts';
 
 /** The state without its time, so that two can be compared. */
@@ -53,13 +54,25 @@ async function lineIdOf(live: LiveContext, userId: string, host = live.cluster.i
   return live.cluster.call(host, 'lineIdOf', userId).catch(() => null);
 }
 
+/** A read that fell between a date's last change and what follows from it would flash the wrong screen. */
+async function readSettled(
+  live: LiveContext,
+  userId: string,
+): Promise<{ seat: LiveSeatRecord; date: BlindDateRecord | null }> {
+  const seat = await readSeat(userId);
+  const date = await dateOfSeat(seat);
+  if (date?.outcome === 'match' && date.dueAt) await settleDate(live, date);
+  if (!date || !isFinishedFor(date, userId)) return { seat, date };
+  await settleDate(live, date);
+  return readSettled(live, userId);
+}
+
 /** Reads a member's whole live state, and answers how it looks from each of their sockets. */
 export async function readLiveState(
   live: LiveContext,
   userId: string,
 ): Promise<(connection: Connection) => LiveSnapshot> {
-  const seat = await readSeat(userId);
-  const date = await dateOfSeat(seat);
+  const { seat, date } = await readSettled(live, userId);
   const [phase, invite, lineId] = await Promise.all([
     date
       ? datePhase(live, date, userId)

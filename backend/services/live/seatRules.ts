@@ -1,8 +1,9 @@
+import { QUEUE } from '@audio-dating/contracts/limits';
 import type { LiveNotice } from '@audio-dating/contracts/live';
 import type { BlindDateRecord } from '../../models/BlindDate.ts';
 import type { LiveSeatRecord, QueuePlace, SeatDevice } from '../../models/LiveSeat.ts';
 import { isTalking } from '../dates/dateRules.ts';
-import { seatOf } from './callRules.ts';
+import { isDue, seatOf, secondsAfter } from './callRules.ts';
 
 /** A member's seat moves only through these functions. Each returns the same object when nothing changes. */
 type Seat = LiveSeatRecord;
@@ -37,8 +38,14 @@ export function isAttending(seat: Seat): boolean {
 }
 
 export function canBePaired(seat: Seat, now: Date): boolean {
-  const cooldownUntil = seat.place?.cooldownUntil;
-  return seat.activity === 'waiting' && isAttending(seat) && !(cooldownUntil && now < cooldownUntil);
+  const { activity, place, notice } = seat;
+  if (activity !== 'waiting' || !place || !isAttending(seat)) return false;
+  if (notice === 'noMatch' && now < secondsAfter(place.joinedAt, QUEUE.breatherSec)) return false;
+  return !place.cooldownUntil || isDue(place.cooldownUntil, now);
+}
+
+export function afterCooldown(seat: Seat): Seat {
+  return { ...seat, place: seat.place && { ...seat.place, cooldownUntil: null } };
 }
 
 /** Whether the member's date still needs them: to talk, or to decide. */
@@ -49,7 +56,9 @@ export function isEngaged(date: BlindDateRecord | null, userId: string): boolean
 
 /** Join, or "next date". A repeat keeps the old place, and one that arrives during a date is ignored. */
 export function joinQueue(seat: Seat, date: BlindDateRecord | null, place: QueuePlace): Seat {
-  return seat.activity === 'waiting' || isEngaged(date, seat._id) ? seat : toWaiting(seat, place);
+  // Whoever asks for the next date needs no breather.
+  if (seat.activity === 'waiting') return seat.notice === 'noMatch' ? { ...seat, notice: null } : seat;
+  return isEngaged(date, seat._id) ? seat : toWaiting(seat, place);
 }
 
 /** Cancel, or "take a break". It never ends a date that is under way. */
@@ -70,6 +79,11 @@ export function afterDate(seat: Seat, date: BlindDateRecord, place: QueuePlace |
   if (!place) return toIdle(seat, 'happyHourClosed');
   if (date.phase === 'void') return toWaiting(seat, seat.place ?? place, 'couldNotConnect');
   return isAttending(seat) ? toWaiting(seat, place, 'noMatch') : toIdle(seat, 'noMatch');
+}
+
+/** A Leave that arrives once the date is already void still takes the member out of the queue. */
+export function leaveAfterVoid(seat: Seat): Seat {
+  return seat.notice === 'couldNotConnect' ? toIdle(seat) : seat;
 }
 
 /** A Reveal that a report sheet held back calls in a member who has gone back to Home or the queue. */

@@ -36,3 +36,11 @@ export function deviceOf(live: LiveContext, connection: Connection): SeatDevice 
   const { sessionId, deviceId, socketId, foreground } = connection;
   return { sessionId, deviceId, socketId, foreground, server: live.cluster.id };
 }
+
+/** A server that crashed never recorded that its sockets went with it. */
+export function withoutDeadSocket(live: LiveContext, seat: LiveSeatRecord): LiveSeatRecord {
+  const { device } = seat;
+  return !device || live.cluster.knows(device.server)
+    ? seat
+    : { ...seat, device: { ...device, socketId: null } };
+}

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { BlindDate } from '../../models/BlindDate.ts';
+import { LiveSeat } from '../../models/LiveSeat.ts';
 import { aFewRounds, expectNoAudio, outcome, useStage } from './stage.ts';
 
 const stage = useStage();
@@ -117,6 +119,35 @@ test('after a Pass a member is queued again unless in the background, and never 
   stage.skip(600);
   await aFewRounds();
   expect([ada.state.phase, ben.state.phase]).toEqual(['queued', 'queued']);
+});
+
+test('after a Pass there is time to take a break, even with someone waiting', async () => {
+  const { ada, decide } = await atReveal();
+  await (await stage.member()).joinQueue();
+  await decide(ada, 'pass');
+  stage.skip(3.9);
+  await aFewRounds();
+  expect(ada.state).toMatchObject({ phase: 'queued', notice: 'noMatch' });
+  stage.skip(0.1);
+  await ada.waitForDate();
+});
+
+test.each([
+  ['match', 'matched'],
+  ['noMatch', 'queued'],
+])('a state read just as the date closes as %s is already %s', async (closedAs, phase) => {
+  const { ada, dateId } = await atReveal();
+  await BlindDate.updateOne({ _id: dateId }, { phase: 'closed', outcome: closedAs });
+  // A refused event reads the state and changes nothing.
+  await ada.send('date:leave', { dateId: randomUUID() });
+  expect(ada.state.phase).toBe(phase);
+});
+
+test('a member whose socket went with a crashed server is not queued again', async () => {
+  const { ada, ben } = await atReveal();
+  await LiveSeat.updateOne({ _id: ada.id }, { 'device.server': 'one that crashed' });
+  stage.skip(60);
+  await Promise.all([ada.waitForPhase('idle'), ben.waitForPhase('queued')]);
 });
 
 test('the clock runs on during a drop, which ends the date after 15 s and costs nobody Match', async () => {

@@ -136,6 +136,32 @@ describe('one right outcome', () => {
     expect(await BlindDate.countDocuments({ members: ben.id, phase: { $ne: 'void' } })).toBe(0);
   });
 
+  async function unconnectedPair() {
+    const [ada, ben] = await stage.members(2);
+    stage.server.clock.freeze();
+    ada.audio.send('never');
+    await Promise.all([ada.joinQueue(), ben.joinQueue()]);
+    return { ada, ben, dateId: (await ada.waitForPhase('onDate')).dateId };
+  }
+
+  test('both leave before packets flow: neither is put back in the queue', async () => {
+    const { ada, ben, dateId } = await unconnectedPair();
+    await Promise.all([ada, ben].map((member) => member.must('date:leave', { dateId })));
+    expect([ada.state.phase, ben.state.phase]).toEqual(['idle', 'idle']);
+  });
+
+  test('a report counts even when the pairing never became a date', async () => {
+    const { ada, ben, dateId } = await unconnectedPair();
+    await ada.must('date:reportSheet', { dateId, open: true });
+    stage.skip(5);
+    await Promise.all([ada.waitForPhase('ended'), ben.waitForPhase('queued')]);
+    await reportOf(ada, dateId);
+    await ada.joinQueue();
+    stage.skip(120);
+    await aFewRounds();
+    expect([ada.state.phase, ben.state.phase]).toEqual(['queued', 'queued']);
+  });
+
   test("a late, repeated or stranger's Leave cannot touch a date", async () => {
     const { ada, dateId: oldId } = await stage.onDate();
     await ada.must('date:leave', { dateId: oldId });
@@ -204,6 +230,14 @@ describe('reporting', () => {
     await Promise.all([ada.waitForPhase('reveal'), ben.waitForPhase('reveal')]);
   });
 
+  test('a sheet opened after the date holds back a Reveal that is still to come', async () => {
+    const { ada, ben, dateId, closeSheet } = await endedUnderSheet();
+    await ben.must('date:reportSheet', { dateId, open: true });
+    await closeSheet();
+    await reportOf(ben, dateId);
+    expect(reveals(ada, ben)).toEqual([]);
+  });
+
   test('a sheet left open for 60 s means no Reveal, and the report can still be sent', async () => {
     const { ada, ben, dateId, closeSheet } = await endedUnderSheet();
     stage.skip(60);
@@ -258,10 +292,16 @@ test('the third early leave or drop brings a five-minute wait, and reported date
   ]);
   expect(Date.parse(await endEarly('leave')) - stage.server.clock.now().getTime()).toBe(300_000);
 
-  await (await stage.member()).joinQueue();
+  const ben = await stage.member();
+  await ben.joinQueue();
   stage.skip(299);
   await aFewRounds();
   expect(ada.state.phase).toBe('queued');
+
+  // The wait is seen to end even when nobody is there to be paired with.
+  await ben.must('queue:leave', {});
   stage.skip(1);
+  await ada.waitForPhase('queued', (state) => state.cooldownUntil === null);
+  await ben.joinQueue();
   await ada.waitForDate();
 });
