@@ -75,18 +75,21 @@ async function erase(ctx: Context, userId: string): Promise<void> {
 /** Removes the emptied account itself once its grace is over and nothing stands against it. */
 async function removeOrKeep(ctx: Context, { _id, emailHash, deletedAt }: UserRecord): Promise<void> {
   if (emailHash) await carryOver(ctx, emailHash);
+  const former = await User.findById(_id).lean();
+  // An erasure that outlasts its claim is taken over, and the other server may have finished first.
+  if (!former) return;
   const now = ctx.clock.now().getTime();
   const graceEnds = (deletedAt?.getTime() ?? now) + GRACE_MS;
   if (now < graceEnds) {
     await User.updateOne({ _id }, { eraseAt: new Date(graceEnds) });
-  } else if (await hasAnythingAgainst(await User.findById(_id).orFail().lean())) {
+  } else if (await hasAnythingAgainst(former)) {
     await User.updateOne({ _id }, { eraseAt: new Date(now + RECHECK_MS) });
   } else {
     await User.deleteOne({ _id });
   }
 }
 
-/** Each account is claimed by moving its time on, so two servers never erase the same one together. */
+/** Each account is claimed by moving its time on, so that other servers leave it alone meanwhile. */
 export async function eraseDueAccounts(ctx: Context): Promise<void> {
   for (;;) {
     const now = ctx.clock.now();

@@ -206,6 +206,19 @@ describe('deleting an account', () => {
     await expect.poll(() => placesHolding('Lysander')).toEqual([]);
   });
 
+  it('lets a slow erasure be taken over and finished by another', async () => {
+    const member = await HeadlessMember.signIn(server.url);
+    await deleteAndErase(member);
+    server.clock.advance(DAY_MS);
+    const takeovers = [() => passDays(1)];
+    const evict = vi.spyOn(server.ctx.live, 'evict').mockImplementation(async (userId) => {
+      if (userId === member.id) await takeovers.pop()?.();
+    });
+
+    await eraseDueAccounts(server.ctx).finally(() => evict.mockRestore());
+    await expect.poll(() => User.exists({ _id: member.id })).toBeNull();
+  });
+
   it('keeps reported evidence for moderators, but never for 30 days', async () => {
     const [leaver, reporter] = await Promise.all([join({ firstName: 'Ignatius' }), join()]);
     const matchId = await matchByLikes(leaver, reporter);
