@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePhotoUploads, type PendingPhoto } from '../../hooks/media/usePhotoUploads';
+import { moved } from '../../services/profile/reorder';
 import { colors, radius, space } from '../../theme';
 import { Banner, Icon, IconButton, ListRow, Sheet, Spinner, Tappable, Text } from '../ui';
 import { Photo } from './Photo';
@@ -37,24 +38,33 @@ function PendingTile({ photo, onDiscard }: { photo: PendingPhoto; onDiscard(): v
 export function PhotoGrid({ photoKeys, onChange, onBusyChange }: PhotoGridProps): ReactNode {
   const { pending, error, add, retry, discard, rearrange } = usePhotoUploads(photoKeys, onChange);
   const [chosen, setChosen] = useState<string | null>(null);
+  const [editing, setEditing] = useState(false);
   const busy = pending.some((photo) => !photo.failure);
   const tellBusy = useEffectEvent((now: boolean) => onBusyChange?.(now));
   useEffect(() => tellBusy(busy), [busy]);
 
-  function change(to: (key: string, others: string[]) => string[]): void {
-    if (chosen)
-      rearrange((keys) =>
-        to(
-          chosen,
-          keys.filter((key) => key !== chosen),
-        ),
-      );
-    setChosen(null);
+  const place = photoKeys.findIndex((key) => key === chosen);
+
+  /** Puts the chosen photo in a new place, or with null removes it. */
+  function put(to: number | null): void {
+    if (chosen) {
+      rearrange((keys) => {
+        // An earlier change that was still on its way may have removed it.
+        if (!keys.includes(chosen)) return keys;
+        return to === null ? keys.filter((key) => key !== chosen) : moved(keys, keys.indexOf(chosen), to);
+      });
+    }
+    setEditing(false);
+  }
+
+  function edit(key: string): void {
+    setChosen(key);
+    setEditing(true);
   }
 
   const tiles = [
     ...photoKeys.map((key, at) => (
-      <Tappable key={key} label={`Edit photo ${at + 1}`} onPress={() => setChosen(key)} style={styles.tile}>
+      <Tappable key={key} label={`Edit photo ${at + 1}`} onPress={() => edit(key)} style={styles.tile}>
         <Photo mediaKey={key} label="" small style={StyleSheet.absoluteFill} />
         {at === 0 && (
           <Text variant="tiny" color="onPrimary" style={styles.main}>
@@ -93,20 +103,18 @@ export function PhotoGrid({ photoKeys, onChange, onBusyChange }: PhotoGridProps)
             />
           ),
       )}
-      <Sheet visible={chosen !== null} title="This photo" onClose={() => setChosen(null)}>
-        {chosen !== photoKeys[0] && (
-          <ListRow
-            icon="star-outline"
-            label="Make main photo"
-            onPress={() => change((key, others) => [key, ...others])}
-          />
+      <Sheet visible={editing} title="This photo" onClose={() => setEditing(false)}>
+        {place > 0 && <ListRow icon="star-outline" label="Make main photo" onPress={() => put(0)} />}
+        {place > 1 && <ListRow icon="arrow-back" label="Move earlier" onPress={() => put(place - 1)} />}
+        {place < photoKeys.length - 1 && (
+          <ListRow icon="arrow-forward" label="Move later" onPress={() => put(place + 1)} />
         )}
         {photoKeys.length > 1 ? (
           <ListRow
             icon="trash-outline"
             label="Remove photo"
             danger
-            onPress={() => change((_key, others) => others)}
+            onPress={() => put(null)}
           />
         ) : (
           <Banner message="A profile needs one photo. Add another before you remove this one." />
