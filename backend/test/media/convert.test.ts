@@ -1,8 +1,9 @@
 import sharp from 'sharp';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { makeVoice, makeWav } from '../../headless/sampleMedia.ts';
 import { ffmpeg } from '../../services/media/convert/ffmpeg.ts';
 import { convert } from '../../services/media/convert/pool.ts';
+import { makeSidewaysHeic } from './heic.ts';
 
 const photo = (bytes: Uint8Array) => convert('photo', async () => bytes);
 const voice = (bytes: Uint8Array) => convert('voiceIntro', async () => bytes);
@@ -41,6 +42,19 @@ describe('photos', () => {
   test.each(['png', 'webp'] as const)('a transparent %s lands on white', async (format) => {
     const { files } = await photo(await plain(40, 40, 'transparent').toFormat(format).toBuffer());
     expect(await pixelAt(files.full, 5, 5)).toEqual([1, 1, 1]);
+  });
+
+  test('a HEIC becomes an upright JPEG, and a damaged one is refused without a stray line in the log', async () => {
+    const printed = vi.spyOn(process.stdout, 'write');
+    onTestFinished(() => printed.mockRestore());
+    const heic = makeSidewaysHeic();
+    await expect(photo(heic.subarray(0, -1000))).rejects.toMatchObject({ code: 'unreadable_file' });
+
+    const { files } = await photo(heic);
+    expect((await sharp(files.full).metadata()).format).toBe('jpeg');
+    expect(await pixelAt(files.full, 4, 4)).toEqual([1, 1, 1]);
+    expect(await pixelAt(files.full, 28, 28)).toEqual([0, 0, 0]);
+    expect(printed).not.toHaveBeenCalled();
   });
 
   test('other files are refused with the cause', async () => {
