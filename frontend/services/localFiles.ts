@@ -9,6 +9,9 @@ export interface LocalFile {
 
 const folder = new Directory(Paths.document, 'kept');
 
+/** Where the recorder (Android, then iOS), the photo picker, the resizer and the camera leave their own copies. */
+const CACHES = ['Audio', 'ExpoAudio', 'ImagePicker', 'ImageManipulator', 'Camera'];
+
 /** Recordings that must outlive a restart. They go by id, since iOS moves the app's folder at each update. */
 export const localFiles = {
   async keep(file: LocalFile): Promise<string> {
@@ -27,7 +30,9 @@ export const localFiles = {
     if (file.exists) file.delete();
   },
   async clear(): Promise<void> {
-    if (folder.exists) folder.delete();
+    for (const each of [folder, ...CACHES.map((name) => new Directory(Paths.cache, name))]) {
+      if (each.exists) each.delete();
+    }
   },
 };
 
