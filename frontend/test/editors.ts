@@ -24,4 +24,5 @@ export async function open(element, fields = {}) {
 }
 
 export const press = (label) => act(async () => fireEvent.press(screen.getByLabelText(label)));
-export const type = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+export const type = (label, text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));

@@ -27,6 +27,8 @@ describe.each([
   ['prompts.0.answer', 200, (text) => ({ prompts: [{ question: 'Why?', answer: text }] })],
   ['whatMatters', 300, (text) => ({ whatMatters: text })],
   ['songs.0.title', 100, (text) => ({ songs: [{ title: text, artist: 'A' }] })],
+  ['songs.0.artist', 100, (text) => ({ songs: [{ title: 'A', artist: text }] })],
+  ['shows.0.title', 100, (text) => ({ shows: [{ kind: 'tv', title: text, summary: '' }] })],
   ['shows.0.summary', 300, (text) => ({ shows: [{ kind: 'tv', title: 'A', summary: text }] })],
 ])('%s', (field, limit, patchOf) => {
   test.each(Object.entries(CHARACTERS))(

@@ -110,12 +110,7 @@ export function PhotoGrid({ photoKeys, onChange, onBusyChange }: PhotoGridProps)
           <ListRow icon="arrow-forward" label="Move later" onPress={() => put(place + 1)} />
         )}
         {photoKeys.length > 1 ? (
-          <ListRow
-            icon="trash-outline"
-            label="Remove photo"
-            danger
-            onPress={() => put(null)}
-          />
+          <ListRow icon="trash-outline" label="Remove photo" danger onPress={() => put(null)} />
         ) : (
           <Banner message="A profile needs one photo. Add another before you remove this one." />
         )}

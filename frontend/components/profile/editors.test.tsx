@@ -1,35 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MeScreen } from '../../screens/me/MeScreen';
 import { ApiFailure, NO_ANSWER } from '../../services/ApiFailure';
-import { http } from '../../services/http';
 import { setMe } from '../../services/me';
-import { sessionToken } from '../../services/sessionToken';
 import { signedOut, store } from '../../store';
-import { readyMember, renderScreen } from '../../test/renderScreen';
+import { memberWith, open, press, type, watchSaves } from '../../test/editors';
 import { HobbiesStep } from './HobbiesStep';
 import { PromptsStep } from './PromptsStep';
 import { WhatMattersStep } from './WhatMattersStep';
 
-const memberWith = (fields) => ({ ...readyMember, profile: { ...readyMember.profile, ...fields } });
 const onDone = jest.fn();
-let patch;
-let sessions = 0;
-
-beforeEach(() => {
-  sessionToken.set(`session-${sessions++}`);
-  store.dispatch(signedOut());
-  onDone.mockClear();
-  patch = jest.spyOn(http, 'patch').mockReset();
-  patch.mockImplementation(async (_, fields) => ({ data: memberWith(fields) }));
-});
-
-async function open(element, fields = {}) {
-  renderScreen(element, memberWith(fields));
-  await waitFor(() => expect(store.getState().profileDrafts?.drafts).toBeTruthy());
-}
-
-const press = (label) => act(async () => fireEvent.press(screen.getByLabelText(label)));
-const type = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const patch = watchSaves();
+beforeEach(() => onDone.mockClear());
 
 async function expectContinueToSend(fields) {
   await press('Continue');
