@@ -7,6 +7,7 @@ import { AppFrame } from './components/app/AppFrame';
 import { ErrorState, LoadingState } from './components/ui';
 import { useStage } from './hooks/useStage';
 import { RootNavigator } from './navigation/RootNavigator';
+import { useSignedInApp } from './navigation/useSignedInApp';
 import { refreshMe } from './services/me';
 import { queryClient } from './services/queryClient';
 import { store } from './store';
@@ -16,9 +17,12 @@ function Pages(): ReactNode {
   const { stage, error } = useStage();
   const [fontsReady, setFontsReady] = useState(false);
   useEffect(() => void loadFonts().finally(() => setFontsReady(true)), []);
+  const signedIn = useSignedInApp({ fetchAhead: fontsReady });
 
   if (!fontsReady) return null;
-  if (stage) return <RootNavigator stage={stage} />;
+  if (stage === 'signedOut' || (stage && signedIn.data))
+    return <RootNavigator stage={stage} signedIn={signedIn.data} />;
+  if (signedIn.error) return <ErrorState error={signedIn.error} onRetry={() => void signedIn.refetch()} />;
   return error ? <ErrorState error={error} onRetry={() => void refreshMe()} /> : <LoadingState />;
 }
 

@@ -1,3 +1,5 @@
+import type { LiveState } from '@audio-dating/contracts/live';
+import { expectWaiting, joinQueue, recordStates } from '../date/dating.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/fixtures.ts';
 import { button, expectHeading, expectHome } from './signUp.ts';
 
@@ -42,4 +44,42 @@ test('a session that ends elsewhere signs this device out and leaves nothing of 
   await member.ok('POST', '/auth/sign-out');
   await expectHeading(page, 'Talk first. See later.');
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});
+
+const SECOND_SCRIPT = '**/signedInApp-*.js';
+
+test("Welcome doesn't wait for the rest of the app", async ({ openPage }) => {
+  const held: string[] = [];
+  const page = await openPage({
+    prepare: (page) => page.route(SECOND_SCRIPT, (route) => void held.push(route.request().url())),
+  });
+  await expectHeading(page, 'Talk first. See later.');
+  await expect.poll(() => held.length).toBe(1);
+});
+
+test('when the rest of the app fails to load, the socket connects, and Try again leads into the live state', async ({
+  openMember,
+}) => {
+  let states: LiveState[] = [];
+  const { page } = await openMember({
+    async prepare(page) {
+      states = recordStates(page);
+      await page.route(SECOND_SCRIPT, (route) => route.abort());
+    },
+  });
+  await expect(page.getByText("We can't reach the server.")).toBeVisible();
+  await expect.poll(() => states.length).toBe(1);
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await joinQueue(page);
+  await expectWaiting(page);
+
+  await page.route(SECOND_SCRIPT, (route) => route.abort());
+  states.length = 0;
+  await page.reload();
+  await expect.poll(() => states.at(-1)?.phase).toBe('queued');
+  await expect(button(page, 'Try again')).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expectWaiting(page);
 });

@@ -5,7 +5,6 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
   useReducedMotion: () => false,
-  makeMutable: require('react-native-reanimated/mock').useSharedValue,
 }));
 jest.mock(
   'react-native-safe-area-context',

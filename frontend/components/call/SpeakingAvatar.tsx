@@ -1,6 +1,11 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { SAMPLE_MS, speechLevels } from '../../services/live/speechLevels';
 import { colors, radius, space } from '../../theme';
 import { Icon, Text } from '../ui';
@@ -17,7 +22,8 @@ interface SpeakingAvatarProps {
 }
 
 function Ring({ side, reach, strength }: { side: Side; reach: number; strength: number }): ReactNode {
-  const level = speechLevels[side];
+  const level = useSharedValue(0);
+  useEffect(() => speechLevels[side].subscribe((now) => level.set(now)), [side, level]);
   const growth = useReducedMotion() ? 0 : reach;
   const motion = useAnimatedStyle(() => ({
     opacity: withTiming(strength * (0.25 + 0.75 * level.get()), { duration: SAMPLE_MS }),

@@ -1,8 +1,8 @@
-import { makeMutable } from 'react-native-reanimated';
+import { createSignal } from '../signal';
 import type { Line } from './Line';
 
-/** How loudly each side is speaking, from 0 to 1. Rings read these on the UI thread, so nothing re-renders. */
-export const speechLevels = { you: makeMutable(0), partner: makeMutable(0) };
+/** How loudly each side is speaking, from 0 to 1. Rings follow these outside React, so nothing re-renders. */
+export const speechLevels = { you: createSignal(0), partner: createSignal(0) };
 
 export const SAMPLE_MS = 120;
 
