@@ -68,6 +68,7 @@ describe('Blind Date', () => {
     await serverSays({ partner: side({ reconnectBy: inSeconds(13) }) }, 3010);
     expect(screen.getByText('10 s')).toBeOnTheScreen();
     fireEvent.press(screen.getByRole('switch', { name: 'Speaker' }));
+    await pass();
     expect(InCallManager.setForceSpeakerphoneOn).toHaveBeenLastCalledWith(true);
   });
 
