@@ -25,7 +25,11 @@ const ACTIONS: MemberAction['action'][] = [
 ];
 
 function onlyFor(actions: MemberAction['action'][], schema: Joi.Schema): Joi.Schema {
-  return schema.when('action', { is: Joi.valid(...actions), then: Joi.required(), otherwise: Joi.forbidden() });
+  return schema.when('action', {
+    is: Joi.valid(...actions),
+    then: Joi.required(),
+    otherwise: Joi.forbidden(),
+  });
 }
 
 export const memberActionSchema: Joi.ObjectSchema<MemberActionRequest> = Joi.object({

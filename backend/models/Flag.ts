@@ -15,7 +15,15 @@ export interface FlagRecord {
 }
 
 const schema = new Schema<FlagRecord>(
-  { _id: String, memberId: String, kind: String, source: String, text: String, open: Boolean, createdAt: Date },
+  {
+    _id: String,
+    memberId: String,
+    kind: String,
+    source: String,
+    text: String,
+    open: Boolean,
+    createdAt: Date,
+  },
   { versionKey: false },
 );
 

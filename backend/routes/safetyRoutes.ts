@@ -1,4 +1,10 @@
-import { deleteBlock, deleteWarning, getBlocks, postBlock, postReport } from '../controllers/safetyController.ts';
+import {
+  deleteBlock,
+  deleteWarning,
+  getBlocks,
+  postBlock,
+  postReport,
+} from '../controllers/safetyController.ts';
 import type { Route } from './route.ts';
 
 export const safetyRoutes: Route[] = [

@@ -18,16 +18,19 @@ import { pageFrom } from './paging.ts';
 import { loadMembers, toAuditItems, toStaffFlag, toStaffReports } from './views.ts';
 
 export async function overview(): Promise<Overview> {
-  const [openReports, autoSuspended, flagged, pendingVerifications, active, suspended, banned] = await Promise.all([
-    Report.countDocuments({ status: 'open' }),
-    Case.countDocuments({ autoSuspended: true }),
-    Flag.distinct('memberId', { open: true }),
-    countPendingReviews(),
-    User.countDocuments({ status: 'active' }),
-    User.countDocuments({ status: 'suspended' }),
-    User.countDocuments({ status: 'banned' }),
-  ]);
-  const members = { active, suspended, banned };
+  const [openReports, autoSuspended, flagged, pendingVerifications, everyone, deleted, suspended, banned] =
+    await Promise.all([
+      Report.countDocuments({ status: 'open' }),
+      Case.countDocuments({ autoSuspended: true }),
+      Flag.distinct('memberId', { open: true }),
+      countPendingReviews(),
+      // Counting the active one by one would take longer with every member.
+      User.estimatedDocumentCount(),
+      User.countDocuments({ status: 'deleted' }),
+      User.countDocuments({ status: 'suspended' }),
+      User.countDocuments({ status: 'banned' }),
+    ]);
+  const members = { active: everyone - deleted - suspended - banned, suspended, banned };
   return { openReports, autoSuspended, flaggedMembers: flagged.length, pendingVerifications, members };
 }
 
@@ -38,7 +41,12 @@ export function listReports(offset: number, status?: ReportStatus): Promise<Page
 
 /** Open reports by person: underage first, then the automatically suspended, then the longest waiting. */
 export function listCases(offset: number): Promise<Page<CaseSummary>> {
-  const query = Report.aggregate<{ _id: string; openReports: number; reasons: ReportReason[][]; since: Date }>()
+  const query = Report.aggregate<{
+    _id: string;
+    openReports: number;
+    reasons: ReportReason[][];
+    since: Date;
+  }>()
     .match({ status: 'open' })
     .group({
       _id: '$reportedId',
@@ -70,7 +78,11 @@ export function listFlagged(offset: number): Promise<Page<FlaggedMember>> {
     .sort({ 'first.createdAt': 1, _id: 1 });
   return pageFrom(offset, query, async (rows) => {
     const member = await loadMembers(rows.map((row) => row._id));
-    return rows.map(({ _id, openFlags, first }) => ({ member: member(_id), openFlags, first: toStaffFlag(first) }));
+    return rows.map(({ _id, openFlags, first }) => ({
+      member: member(_id),
+      openFlags,
+      first: toStaffFlag(first),
+    }));
   });
 }
 

@@ -41,29 +41,31 @@ export async function toStaffReports(reports: ReportRecord[]): Promise<StaffRepo
       .addFields({ evidence: { $toBool: '$evidence' } })
       .sort({ createdAt: 1 }),
   ]);
-  return reports.map(({ _id, reporterId, reportedId, context, contextId, reason, note, status, createdAt }) => ({
-    id: _id,
-    reporterId,
-    reporterName: member(reporterId).firstName,
-    reportedId,
-    context,
-    contextId,
-    reason,
-    note,
-    status,
-    entries: entries
-      .filter((entry) => entry.reportId === _id)
-      .map((entry) => ({
-        id: entry._id,
-        context: entry.context,
-        reason: entry.reason,
-        note: entry.note,
-        date: entry.date,
-        hasEvidence: Boolean(entry.evidence),
-        createdAt: entry.createdAt.toISOString(),
-      })),
-    createdAt: createdAt.toISOString(),
-  }));
+  return reports.map(
+    ({ _id, reporterId, reportedId, context, contextId, reason, note, status, createdAt }) => ({
+      id: _id,
+      reporterId,
+      reporterName: member(reporterId).firstName,
+      reportedId,
+      context,
+      contextId,
+      reason,
+      note,
+      status,
+      entries: entries
+        .filter((entry) => entry.reportId === _id)
+        .map((entry) => ({
+          id: entry._id,
+          context: entry.context,
+          reason: entry.reason,
+          note: entry.note,
+          date: entry.date,
+          hasEvidence: Boolean(entry.evidence),
+          createdAt: entry.createdAt.toISOString(),
+        })),
+      createdAt: createdAt.toISOString(),
+    }),
+  );
 }
 
 export function toStaffFlag({ _id, kind, source, text, createdAt }: FlagRecord): StaffFlag {

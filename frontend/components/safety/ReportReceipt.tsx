@@ -13,7 +13,7 @@ function betweenYou({ context, block }: ReportRequest): string {
 function nextSteps({ report, state }: Receipt): string {
   if (state === 'sent') return `A moderator will review your report. ${betweenYou(report)}`;
   if (state === 'sending') return 'Your report is on its way to a moderator.';
-  return "Your report is saved on this device. It will go to a moderator as soon as it can be sent.";
+  return 'Your report is saved on this device. It will go to a moderator as soon as it can be sent.';
 }
 
 export function ReportReceipt({ receipt, onDismiss }: { receipt: Receipt; onDismiss(): void }): ReactNode {
