@@ -59,7 +59,11 @@ export async function deleteAccount(ctx: Context, userId: string): Promise<void>
   await ctx.jobs.schedule(ERASE_NOW_JOB, new Date(), {});
 }
 
-async function erase(ctx: Context, userId: string): Promise<void> {
+function graceEnd({ deletedAt }: UserRecord): number {
+  return (deletedAt?.getTime() ?? 0) + GRACE_MS;
+}
+
+async function erase(ctx: Context, userId: string, inGrace: boolean): Promise<void> {
   await shutOut(ctx, userId);
   await Profile.deleteOne({ _id: userId });
   await Verification.deleteOne({ _id: userId });
@@ -67,23 +71,22 @@ async function erase(ctx: Context, userId: string): Promise<void> {
   await PasskeyChallenge.deleteMany({ userId });
   await forgetLive(userId);
   await forgetDiscover(userId);
-  await forgetChat(userId);
+  await forgetChat(userId, { reportable: inGrace });
   await forgetSafety(ctx, userId);
   await releaseAllMedia(ctx, userId);
 }
 
 /** Removes the emptied account itself once its grace is over and nothing stands against it. */
-async function removeOrKeep(ctx: Context, { _id, emailHash, deletedAt }: UserRecord): Promise<void> {
+async function removeOrKeep(ctx: Context, user: UserRecord, inGrace: boolean): Promise<void> {
+  const { _id, emailHash } = user;
   if (emailHash) await carryOver(ctx, emailHash);
   const former = await User.findById(_id).lean();
   // An erasure that outlasts its claim is taken over, and the other server may have finished first.
   if (!former) return;
-  const now = ctx.clock.now().getTime();
-  const graceEnds = (deletedAt?.getTime() ?? now) + GRACE_MS;
-  if (now < graceEnds) {
-    await User.updateOne({ _id }, { eraseAt: new Date(graceEnds) });
+  if (inGrace) {
+    await User.updateOne({ _id }, { eraseAt: new Date(graceEnd(user)) });
   } else if (await hasAnythingAgainst(former)) {
-    await User.updateOne({ _id }, { eraseAt: new Date(now + RECHECK_MS) });
+    await User.updateOne({ _id }, { eraseAt: new Date(ctx.clock.now().getTime() + RECHECK_MS) });
   } else {
     await User.deleteOne({ _id });
   }
@@ -98,7 +101,8 @@ export async function eraseDueAccounts(ctx: Context): Promise<void> {
       { eraseAt: new Date(now.getTime() + RETRY_MS) },
     ).lean();
     if (!user) return;
-    await erase(ctx, user._id);
-    await removeOrKeep(ctx, user);
+    const inGrace = now.getTime() < graceEnd(user);
+    await erase(ctx, user._id, inGrace);
+    await removeOrKeep(ctx, user, inGrace);
   }
 }

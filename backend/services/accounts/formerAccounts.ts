@@ -2,7 +2,7 @@ import { Block } from '../../models/Block.ts';
 import { Report } from '../../models/Report.ts';
 import { User, type UserRecord } from '../../models/User.ts';
 import type { Context } from '../context.ts';
-import { setStanding } from '../safety/standing.ts';
+import { moveBlocks, moveReports, moveRestriction } from '../safety/succession.ts';
 
 function wasRestricted({ formerStatus }: UserRecord): boolean {
   return formerStatus === 'suspended' || formerStatus === 'banned';
@@ -26,17 +26,18 @@ export async function carryOver(ctx: Context, emailHash: string): Promise<void> 
   const { _id: userId } = present;
 
   for (const former of accounts.filter(({ status }) => status === 'deleted')) {
-    if (wasRestricted(former) && !(await User.exists({ _id: userId, status: 'banned' }))) {
-      await setStanding(ctx, userId, former.notice);
+    if (wasRestricted(former)) await moveRestriction(ctx, former, userId);
+    if (former.ageRefused) {
+      await User.updateOne({ _id: userId }, { ageRefused: true });
+      await User.updateOne({ _id: former._id }, { ageRefused: false });
     }
-    if (former.ageRefused) await User.updateOne({ _id: userId }, { ageRefused: true });
-    await Block.updateMany({ blockedId: former._id, blockerId: { $ne: userId } }, { blockedId: userId });
-    // A member has one open report per person, so one that would be a second stays where it is.
-    const reporters = await Report.distinct('reporterId', { reportedId: userId, status: 'open' });
-    await Report.updateMany(
-      { reportedId: former._id, reporterId: { $nin: reporters } },
-      { reportedId: userId },
-    );
-    await User.updateOne({ _id: former._id }, { formerStatus: 'active', notice: null, ageRefused: false });
+    await moveBlocks(ctx, former._id, userId);
+    await moveReports(ctx, former._id, userId);
   }
+}
+
+/** If the member has deleted their account and signed up again, what was just held against them applies at once. */
+export async function carryOverFrom(ctx: Context, memberId: string): Promise<void> {
+  const former = await User.findOne({ _id: memberId, status: 'deleted' }, 'emailHash').lean();
+  if (former?.emailHash) await carryOver(ctx, former.emailHash);
 }

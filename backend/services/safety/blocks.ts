@@ -2,10 +2,11 @@ import type { BlockedEntry, BlockRequest } from '@audio-dating/contracts/safety'
 import { BlindDate } from '../../models/BlindDate.ts';
 import { Block } from '../../models/Block.ts';
 import { Profile } from '../../models/Profile.ts';
-import { undoMatch } from '../chat/matches.ts';
+import { carryOverFrom } from '../accounts/formerAccounts.ts';
 import type { Context } from '../context.ts';
 import { canSee } from '../profiles/access.ts';
 import { notFound } from '../refusal.ts';
+import { endContact } from './contact.ts';
 import { type Subject, subjectById, subjectOfDate } from './subjects.ts';
 
 /** Stores the block, and nothing more. */
@@ -21,17 +22,6 @@ export async function storeBlock(
   await Block.updateOne(identity, { $setOnInsert: fresh }, { upsert: true });
 }
 
-/** Ends whatever the two have: a date, a Reveal, a room and a match. The cause must be stored already. */
-export async function endContact(
-  ctx: Context,
-  userId: string,
-  otherId: string,
-  cause: 'reported' | 'blocked',
-): Promise<void> {
-  await ctx.live.separate(userId, otherId, cause);
-  await undoMatch(ctx, userId, otherId);
-}
-
 export async function block(ctx: Context, userId: string, request: BlockRequest): Promise<void> {
   const subject =
     'dateId' in request
@@ -39,6 +29,7 @@ export async function block(ctx: Context, userId: string, request: BlockRequest)
       : await subjectById(userId, request.blockedId);
   await storeBlock(ctx, userId, subject);
   await endContact(ctx, userId, subject.memberId, 'blocked');
+  await carryOverFrom(ctx, subject.memberId);
 }
 
 /** The blocks in force, newest first. No entry holds a member's id. */

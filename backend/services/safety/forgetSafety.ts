@@ -61,7 +61,8 @@ export async function forgetSafety(ctx: Context, userId: string): Promise<void> 
   await Block.deleteMany({ $or: [{ blockerId: userId }, { blockedId: userId, liftedAt: { $ne: null } }] });
   await Block.updateMany({ blockedId: userId }, { named: false });
   await Flag.deleteMany({ memberId: userId });
-  await Case.deleteOne({ _id: userId });
+  // An automatic suspension must stay known as one, or dismissing its reports would not lift it.
+  await Case.deleteOne({ _id: userId, autoSuspended: { $ne: true } });
   await AuditEntry.updateMany({ memberId: userId }, { memberId: null, detail: null });
   await AuditEntry.updateMany({ staffId: userId }, { staffId: null });
 }

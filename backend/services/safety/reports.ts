@@ -5,8 +5,10 @@ import { isDuplicateKey } from '../../models/fields.ts';
 import { Report } from '../../models/Report.ts';
 import { ReportEntry } from '../../models/ReportEntry.ts';
 import { User } from '../../models/User.ts';
+import { carryOverFrom } from '../accounts/formerAccounts.ts';
 import type { Context } from '../context.ts';
-import { endContact, storeBlock } from './blocks.ts';
+import { storeBlock } from './blocks.ts';
+import { endContact } from './contact.ts';
 import { digestOf } from './digest.ts';
 import { dateFacts, dropEvidence, gatherEvidence, keysIn } from './evidence.ts';
 import { forgetClosedReports, limitEvidence } from './forgetSafety.ts';
@@ -93,6 +95,7 @@ export async function report(ctx: Context, reporterId: string, request: ReportRe
     if (!(await isStored(entryId))) await addEntry(ctx, { entryId, reportId }, subject, request);
   }
   await suspendIfOftenReported(ctx, memberId);
+  await carryOverFrom(ctx, memberId);
 }
 
 /** Closes every open report against the member. */

@@ -4,6 +4,7 @@ import { Flag } from '../../models/Flag.ts';
 import { Profile, type ProfileRecord } from '../../models/Profile.ts';
 import { Report } from '../../models/Report.ts';
 import { User } from '../../models/User.ts';
+import { carryOverFrom } from '../accounts/formerAccounts.ts';
 import { announceToMatches } from '../chat/matches.ts';
 import type { Context } from '../context.ts';
 import { updateProfile } from '../profiles/updateProfile.ts';
@@ -132,6 +133,7 @@ export async function actOnMember(
   if (modifiedCount === 0) refuse(movedOn);
   await recordStaffAction(ctx, staffId, request.action, { memberId, detail: detailOf(request) });
   await work();
+  await carryOverFrom(ctx, memberId);
   // A view that was loaded while the work was under way is stale too.
   await Case.updateOne({ _id: memberId }, { $inc: { version: 1 } });
 }

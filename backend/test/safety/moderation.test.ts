@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { HeadlessMember } from '../../headless/HeadlessMember.ts';
 import { matchByLikes, startDate } from '../../headless/stories.ts';
 import { Profile } from '../../models/Profile.ts';
+import { User } from '../../models/User.ts';
 import { eraseDueAccounts } from '../../services/accounts/deletion.ts';
 import { cleanUpMedia } from '../../services/media/mediaJobs.ts';
 import { DAY_MS, keysOf, reportProfile, setStage, statusOf, urlOf } from './cast.ts';
@@ -243,7 +244,9 @@ describe('evidence', () => {
     const [ada, ben] = await couple();
     const matchId = await matchByLikes(ada, ben);
     await ben.ok('DELETE', '/me');
+    server().clock.advance(2 * DAY_MS);
     await eraseDueAccounts(server().ctx);
+    await expect.poll(() => User.exists({ _id: ben.id })).toBeNull();
     await ada.ok('POST', '/reports', { context: 'chat', contextId: matchId, reason: 'scam' });
     const reports = await list<{ reporterId: string; reportedId: string }>('reports?status=open');
     const subject = { id: reports.find(({ reporterId }) => reporterId === ada.id)!.reportedId };
