@@ -81,7 +81,7 @@ export class Dispatcher {
     // Leaving cuts the audio ahead of every queue and limit.
     const { dateId, roomId } = payload as { dateId?: string; roomId?: string };
     const leaving = event === 'date:leave' || event === 'room:leave';
-    const cutting = leaving && cutAudio(live, userId, dateId ?? roomId ?? '');
+    const cutting = leaving && cutAudio(live, userId, dateId ? 'date' : 'room', dateId ?? roomId ?? '');
     const allowed = this.budget
       .consume(userId, event === 'line:dial' ? DIAL_COST : 1)
       .then(Boolean, () => false);

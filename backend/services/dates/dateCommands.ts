@@ -2,12 +2,18 @@ import { dates } from './dates.ts';
 import type { Connection, LiveContext } from '../live/liveContext.ts';
 import { leaveAfterVoid } from '../live/seatRules.ts';
 import { changeSeat, readSeat } from '../live/seats.ts';
+import type { CallPlan } from '../live/switchboard.ts';
 import { insist } from '../live/turns.ts';
 
 /** Stops a call's audio on whichever server carries it, without the database. False if the member is not on it. */
-export async function cutAudio(live: LiveContext, userId: string, callId: string): Promise<boolean> {
-  if (await live.switchboard.cut(userId, callId)) return true;
-  return (await live.cluster.callAll('cut', userId, callId)).includes(true);
+export async function cutAudio(
+  live: LiveContext,
+  userId: string,
+  kind: CallPlan['kind'],
+  callId: string,
+): Promise<boolean> {
+  if (await live.switchboard.cut(userId, kind, callId)) return true;
+  return (await live.cluster.callAll('cut', userId, kind, callId)).includes(true);
 }
 
 /** Records a Leave whose audio has been cut, however long the database takes to come back. */

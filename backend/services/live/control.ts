@@ -23,14 +23,14 @@ async function endDates(
 ): Promise<void> {
   const open = { members, phase: { $in: [...BUSY_PHASES, 'reveal' as const] }, ...UNSETTLED };
   for (const dateId of await BlindDate.distinct('_id', open)) {
-    await cutAudio(live, userId, dateId);
+    await cutAudio(live, userId, 'date', dateId);
     await dates.commit(live, dateId, { type: 'separate', userId, reason });
   }
 }
 
 async function endRooms(live: LiveContext, userId: string, members: Members): Promise<void> {
   for (const roomId of await AudioRoom.distinct('_id', { members, active: true })) {
-    await cutAudio(live, userId, roomId);
+    await cutAudio(live, userId, 'room', roomId);
     await rooms.commit(live, roomId, { type: 'end', userId });
   }
 }
@@ -40,7 +40,7 @@ export function createControl(current: () => LiveContext): LiveControl {
   return {
     async cut(userId, dateId) {
       const live = current();
-      if (!(await cutAudio(live, userId, dateId))) return;
+      if (!(await cutAudio(live, userId, 'date', dateId))) return;
       // Should the report that follows be slow to arrive, the date must not run on into a Reveal.
       setReportSheet(live, userId, dateId, true).catch(() => undefined);
     },
@@ -68,7 +68,7 @@ export function createControl(current: () => LiveContext): LiveControl {
       const live = current();
       const { activity, callId, device } = await readSeat(userId);
       if (device?.sessionId !== sessionId) return;
-      if (callId) await cutAudio(live, userId, callId);
+      if (callId) await cutAudio(live, userId, activity === 'paired' ? 'date' : 'room', callId);
       if (callId && activity === 'paired') await leaveDate(live, userId, callId, live.clock.now());
       if (callId && activity === 'inRoom') await leaveRoom(live, userId, callId);
       await leaveQueue(live, userId);

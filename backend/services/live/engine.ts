@@ -39,7 +39,7 @@ function callsTo(switchboard: Switchboard, refreshHere: ServerCalls['refresh']):
     lineIdOf: (userId) => switchboard.lineIdOf(userId),
     release: (userId) => switchboard.release(userId),
     plan: (plan) => switchboard.plan(plan),
-    cut: (userId, callId) => switchboard.cut(userId, callId),
+    cut: (userId, kind, callId) => switchboard.cut(userId, kind, callId),
     hush: (userId, callId, hushed) => switchboard.hush(userId, callId, hushed),
     refresh: refreshHere,
   };

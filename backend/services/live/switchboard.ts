@@ -105,9 +105,9 @@ export class Switchboard {
   }
 
   /** Ends a date's audio for good, or takes the member out of a room's. False if they are not on that call. */
-  async cut(userId: string, callId: string): Promise<boolean> {
+  async cut(userId: string, kind: CallPlan['kind'], callId: string): Promise<boolean> {
     const call = this.calls.get(callId);
-    if (!call?.members.includes(userId)) return false;
+    if (call?.kind !== kind || !call.members.includes(userId)) return false;
     const members = call.kind === 'date' ? [] : call.members.filter((other) => other !== userId);
     await this.plan({ ...call, members });
     return true;

@@ -36,6 +36,8 @@ export class LiveSeat {
   private outputs: LiveOutputs | null = null;
   private server: LiveState | null = null;
   private connected = false;
+  /** Whether `server` came over the present connection. Dialling on an older one could take another device's seat. */
+  private upToDate = false;
   private shown: ShownState | null = null;
   private reporting: string | null = null;
   private reportedDateId: string | null = null;
@@ -69,12 +71,14 @@ export class LiveSeat {
   receive(state: LiveState | null): void {
     if (state) serverClock.sync(state.serverNow);
     this.server = state;
+    this.upToDate = true;
     this.settle();
   }
 
   setConnected(connected: boolean): void {
     if (connected) serverClock.unsettle();
     this.connected = connected;
+    this.upToDate = false;
     this.commands.setConnected(connected);
     this.settle();
   }
@@ -149,7 +153,8 @@ export class LiveSeat {
 
   openReport(): void {
     const dateId = (this.reporting = dateIdIn(this.shown));
-    const beforeReveal = this.shown?.phase === 'onDate' || this.shown?.phase === 'wrapping';
+    // An ended date may yet have its Reveal, when the other person's sheet is what holds it back.
+    const beforeReveal = this.shown?.phase !== 'reveal';
     this.keep(dateId && beforeReveal ? { 'date:reportSheet': { dateId, open: true } } : {});
   }
 
@@ -203,7 +208,7 @@ export class LiveSeat {
     this.followReportSheet();
     this.stepOutIfUnready();
     this.tellOfInterruption();
-    const rig = this.rig.update(this.shown, this.connected);
+    const rig = this.rig.update(this.shown, this.connected && this.upToDate);
 
     clearTimeout(this.endTimer);
     if (this.shown?.phase === 'onDate') {

@@ -78,6 +78,18 @@ describe('the line', () => {
     expect([isSendingVoice(), microphones.length]).toEqual([true, 1]);
   });
 
+  it('is not dialled after an outage until the server says who has the seat now', async () => {
+    await getPaired();
+    server.setConnected(false);
+    peers[0].become('disconnected');
+    await pass(5000);
+    server.state = null;
+    server.setConnected(true);
+    await pass(100);
+    await serverSays({ ...onDate(), seat: 'elsewhere', lineId: 'theirs' }, 1000);
+    expect([dials(), heldMicrophones().length]).toEqual([1, 0]);
+  });
+
   it('is left to the device that holds the seat until "Continue here"', async () => {
     await serverSays({ ...onDate(), seat: 'elsewhere', lineId: 'theirs' }, 1000);
     expect([dials(), microphones.length]).toEqual([0, 0]);
@@ -244,6 +256,12 @@ describe('a report', () => {
     server.setConnected(true);
     expect(view().state.phase).toBe('ended');
     expect(JSON.stringify(view())).not.toContain('Ben');
+  });
+
+  it('begun on an ended date holds back a Reveal that may yet come', async () => {
+    await serverSays({ phase: 'ended', dateId: 'date', reportSheetOpen: false });
+    live.openReport();
+    expect(server.payloadsOf('date:reportSheet')).toEqual([{ dateId: 'date', open: true }]);
   });
 
   it('that is still being written keeps the member out of the next date', async () => {

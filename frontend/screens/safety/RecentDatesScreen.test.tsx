@@ -1,0 +1,40 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { http } from '../../services/http';
+import { sessionToken } from '../../services/sessionToken';
+import { readyMember, renderScreen } from '../../test/renderScreen';
+import { RecentDatesScreen } from './RecentDatesScreen';
+
+const date = { startedAt: '2027-01-05T20:10:00Z', reported: false, blocked: false };
+const items = [
+  { ...date, dateId: 'newer', durationSec: 180, reported: true, blocked: true },
+  { ...date, dateId: 'older', durationSec: 45 },
+];
+
+jest
+  .spyOn(http, 'get')
+  .mockImplementation(async (path) => ({ data: path === '/dates' ? { items } : readyMember }));
+const post = jest.spyOn(http, 'post').mockResolvedValue({});
+
+const press = (role, name) => act(async () => fireEvent.press(screen.getAllByRole(role, { name }).at(-1)));
+
+beforeEach(async () => {
+  sessionToken.set('a token for recent dates');
+  post.mockClear();
+  renderScreen(<RecentDatesScreen />);
+  await screen.findByText('Lasted 3:00 · Reported · Blocked');
+});
+
+test('a past date is reported by its id alone', async () => {
+  await press('button', 'Report');
+  await press('radio', 'Scam');
+  await press('button', 'Submit report');
+  const report = expect.objectContaining({ context: 'date', contextId: 'older', reason: 'scam' });
+  await waitFor(() => expect(post).toHaveBeenCalledWith('/reports', report));
+});
+
+test('a past date is blocked by its id alone, once that is confirmed', async () => {
+  await press('button', 'Block');
+  expect(post).not.toHaveBeenCalled();
+  await press('button', 'Block');
+  await waitFor(() => expect(post).toHaveBeenCalledWith('/blocks', { dateId: 'older' }));
+});
