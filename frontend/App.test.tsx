@@ -30,3 +30,18 @@ test("a new member picks a birth date with the phone's own picker, and the day i
   expect(await screen.findByText("What's your first name?")).toBeOnTheScreen();
   expect(put).toHaveBeenCalledWith('/me/birth-date', { birthDate: '1996-02-29' });
 });
+
+test.each([
+  ['never finished', { missing: ['firstName'] }, ['Sign out', 'Delete my account instead']],
+  ['refused for age', { ageRefused: true }, ['Delete my account']],
+])('an account that was %s can be deleted, and its data downloaded first', async (kind, state, buttons) => {
+  jest.spyOn(http, 'get').mockResolvedValue({ data: { ...readyMember, profile: null, ...state } });
+  sessionToken.set(kind);
+  await restoreOnboarding();
+  render(<App />);
+
+  for (const name of [...buttons, /^Download my data first/]) {
+    fireEvent.press(await screen.findByRole('button', { name }, { timeout: 20_000 }));
+  }
+  expect(await screen.findByRole('button', { name: 'Download my data' })).toBeOnTheScreen();
+});
