@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // Most server tests wait on real sockets and timers, so even two cores keep four files going.
+    maxWorkers: 4,
     projects: [
       {
         test: {

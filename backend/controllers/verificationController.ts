@@ -14,6 +14,7 @@ import {
   setVerified,
 } from '../services/accounts/verification.ts';
 import { parse } from '../services/refusal.ts';
+import { refuseOwnCase } from '../services/staff/actions.ts';
 import { recordStaffAction } from '../services/staff/audit.ts';
 import type { MemberCall } from './controller.ts';
 
@@ -40,6 +41,7 @@ async function decide(
 ): Promise<{ verified: boolean }> {
   const { verified } = parse(verifiedSchema, req.body);
   const memberId = parse(idSchema.label('id'), req.params.id);
+  refuseOwnCase(userId, memberId);
   await apply(ctx, memberId, verified);
   await recordStaffAction(ctx, userId, verified ? 'verify' : 'unverify', { memberId });
   return { verified };

@@ -98,6 +98,11 @@ function detailOf(request: MemberAction): string | undefined {
   return 'text' in request ? request.text : undefined;
 }
 
+export function refuseOwnCase(staffId: string, memberId: string): void {
+  if (memberId === staffId)
+    throw new Refusal(403, 'own_case', 'Another moderator must decide your own case.');
+}
+
 /** Of two moderators who act on the same view of a case, one succeeds and the other is told to look again. */
 export async function actOnMember(
   ctx: Context,
@@ -105,8 +110,7 @@ export async function actOnMember(
   memberId: string,
   request: MemberActionRequest,
 ): Promise<void> {
-  if (memberId === staffId)
-    throw new Refusal(403, 'own_case', 'Another moderator must decide your own case.');
+  refuseOwnCase(staffId, memberId);
   const user = await User.findById(memberId, 'notice').lean();
   if (!user && !(await Report.exists({ reportedId: memberId }))) throw notFound('member');
   const { version, autoSuspended } = await Case.findByIdAndUpdate(

@@ -126,6 +126,8 @@ describe('what a member cannot set', () => {
       (await moderator.call('PUT', `/staff/members/${crypto.randomUUID()}/verified`, { verified: true }))
         .status,
     ).toBe(404);
+    const own = await moderator.call('PUT', `/staff/members/${moderator.id}/verified`, { verified: true });
+    expect(own.body.error?.code).toBe('own_case');
   });
 });
 
