@@ -4,7 +4,7 @@ import { dates } from '../services/dates/dates.ts';
 import { enterQueue, leaveQueue } from '../services/happyHour/queue.ts';
 import { dialLine } from '../services/live/lines.ts';
 import type { Connection, LiveContext } from '../services/live/liveContext.ts';
-import { holdSeat } from '../services/live/presence.ts';
+import { setForeground } from '../services/live/presence.ts';
 import { joinRoom, leaveRoom } from '../services/rooms/roomCommands.ts';
 import { rooms } from '../services/rooms/rooms.ts';
 
@@ -23,10 +23,7 @@ export type Handler<Event extends keyof ClientEvents> = (
 /** Each client event as a service call. Only a dial answers with anything. */
 export const handlers: { [Event in keyof ClientEvents]: Handler<Event> } = {
   'line:dial': ({ live, connection }, { sdp }) => dialLine(live, connection, sdp),
-  'app:presence': ({ live, connection }, { foreground }) => {
-    connection.foreground = foreground;
-    return holdSeat(live, connection, 'keep');
-  },
+  'app:presence': ({ live, connection }, { foreground }) => setForeground(live, connection, foreground),
   'queue:join': ({ live, connection }) => enterQueue(live, connection),
   'queue:leave': ({ live, userId }) => leaveQueue(live, userId),
   'date:leave': ({ live, userId, receivedAt }, { dateId }) => leaveDate(live, userId, dateId, receivedAt),

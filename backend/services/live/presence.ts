@@ -12,19 +12,29 @@ async function tellCall(live: LiveContext, seat: LiveSeatRecord, command: Contac
   if (seat.callId) await (seat.activity === 'paired' ? dates : rooms).commit(live, seat.callId, command);
 }
 
-/** Records that a device is here. With `keep`, only the device that already holds the seat is recorded. */
-export async function holdSeat(
+/** With `keep`, only the device that already holds the seat is recorded. */
+type Claim = 'take' | 'keep';
+
+function recordDevice(live: LiveContext, connection: Connection, claim: Claim): Promise<LiveSeatRecord> {
+  return changeSeat(connection.userId, (seat) =>
+    claim === 'take' || isHeldBy(seat, connection) ? { ...seat, device: deviceOf(live, connection) } : seat,
+  );
+}
+
+/** A device has connected or dialled, so its member is back in their call. */
+export async function holdSeat(live: LiveContext, connection: Connection, claim: Claim): Promise<void> {
+  const seat = await recordDevice(live, connection, claim);
+  if (isHeldBy(seat, connection)) await tellCall(live, seat, { type: 'back', userId: connection.userId });
+}
+
+/** This is no sign of being back: a page that is closing also goes to the background. */
+export async function setForeground(
   live: LiveContext,
   connection: Connection,
-  mode: 'take' | 'keep',
+  foreground: boolean,
 ): Promise<void> {
-  const { userId } = connection;
-  const seat = await changeSeat(userId, (current) =>
-    mode === 'take' || isHeldBy(current, connection)
-      ? { ...current, device: deviceOf(live, connection) }
-      : current,
-  );
-  if (isHeldBy(seat, connection)) await tellCall(live, seat, { type: 'back', userId });
+  connection.foreground = foreground;
+  await recordDevice(live, connection, 'keep');
 }
 
 /** A socket has gone. `at` is when it was really lost, which may be some seconds before anyone noticed. */

@@ -186,6 +186,7 @@ describe('one right outcome', () => {
     await Promise.all([ada.audio.hear(), ben.audio.hear()]);
 
     await ada.must('date:closing', { dateId });
+    await ada.must('app:presence', { foreground: false });
     ada.close();
     stage.skip(5);
     expect(await ben.waitForPhase('reveal')).toMatchObject({ ending: 'theyLeft' });
