@@ -6,7 +6,8 @@ import { StyleSheet, type TextStyle, View } from 'react-native';
 import { useDraft } from '../../hooks/chat/useDraft';
 import { queueText } from '../../services/chat/outbox';
 import { size, space } from '../../theme';
-import { Banner, IconButton, showToast, TextField } from '../ui';
+import { Banner, IconButton, TextField } from '../ui';
+import { warnUnlessStored } from './warnUnlessStored';
 
 const COUNT_FROM = TEXT.message - 100;
 
@@ -28,9 +29,7 @@ export function Composer({ matchId, locked, onRecord }: ComposerProps): ReactNod
 
   function send(): void {
     setDraft('');
-    queueText(matchId, text).catch(() =>
-      showToast("This device couldn't store your message. Keep the app open until it's sent."),
-    );
+    void queueText(matchId, text).then(warnUnlessStored);
   }
 
   return (

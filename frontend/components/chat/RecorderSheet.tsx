@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { queueVoice } from '../../services/chat/outbox';
 import { VoiceRecorder } from '../media/VoiceRecorder';
 import { Banner, Button, Sheet } from '../ui';
+import { warnUnlessStored } from './warnUnlessStored';
 
 interface RecorderSheetProps {
   matchId: string;
@@ -38,7 +39,7 @@ export function RecorderSheet({ matchId, visible, onClose }: RecorderSheetProps)
         maxSec={VOICE.messageMaxSec}
         saveLabel="Send voice message"
         onDirtyChange={setRecorded}
-        onSave={(recording) => queueVoice(matchId, recording).then(close)}
+        onSave={(recording) => queueVoice(matchId, recording).then(warnUnlessStored).then(close)}
       />
     </Sheet>
   );

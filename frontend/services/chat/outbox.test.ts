@@ -1,5 +1,6 @@
 import { signedOut, store } from '../../store';
 import { selectOutbox } from '../../store/outbox';
+import { accountStorage } from '../accountStorage';
 import { ApiFailure, NO_ANSWER } from '../ApiFailure';
 import { online } from '../connectivity';
 import { http } from '../http';
@@ -90,4 +91,20 @@ test('an upload that expired while the message waited is made again', async () =
   await queueVoice('ben', recording);
   await settle(5000);
   expect(posted()).toEqual(['key 1', 'key 1', 'key 2']);
+});
+
+test('with storage that fails, the sender is told so and each message still goes, once and in order', async () => {
+  const broken = (['get', 'set'] as const).map((use) =>
+    jest.spyOn(accountStorage, use).mockRejectedValue(new Error('Disk full')),
+  );
+  stop();
+  stop = startOutbox();
+  const stored = [await queueVoice('ben', recording), await queueText('ben', 'Second')];
+  await settle();
+  broken.forEach((spy) => spy.mockRestore());
+
+  expect(stored).toEqual([false, false]);
+  expect(posted()).toEqual(['key 1', 'Second']);
+  expect(unsent()).toEqual([]);
+  expect(await queueText('ben', 'Third')).toBe(true);
 });

@@ -20,10 +20,16 @@ const sending = new Set<string>();
 let restoring: Promise<unknown> = Promise.resolve();
 let retry: ReturnType<typeof setTimeout> | undefined;
 
-async function commit(action: ReturnType<(typeof outboxActions)[keyof typeof outboxActions]>): Promise<void> {
+/** Answers whether the device stored the change. If its storage is full, sending still goes on from memory. */
+async function commit(
+  action: ReturnType<(typeof outboxActions)[keyof typeof outboxActions]>,
+): Promise<boolean> {
   await restoring;
   store.dispatch(action);
-  await accountStorage.set(STORED_AS, unsent());
+  return accountStorage.set(STORED_AS, unsent()).then(
+    () => true,
+    () => false,
+  );
 }
 
 async function upload(fileId: string): Promise<string> {
@@ -86,21 +92,22 @@ function sendAll(): void {
   if (online.get()) for (const { matchId } of unsent()) void sendThread(matchId);
 }
 
-async function queue(matchId: string, content: UnsentContent): Promise<void> {
+/** Answers whether the message would outlive a restart. */
+async function queue(matchId: string, content: UnsentContent): Promise<boolean> {
   // The server stores a `clientId` once, so a message whose answer was lost can safely go again.
-  await commit(outboxActions.queued({ ...content, matchId, clientId: randomUUID() })).finally(sendAll);
+  return commit(outboxActions.queued({ ...content, matchId, clientId: randomUUID() })).finally(sendAll);
 }
 
-export function queueText(matchId: string, text: string): Promise<void> {
+export function queueText(matchId: string, text: string): Promise<boolean> {
   return queue(matchId, { type: 'text', text });
 }
 
 export async function queueVoice(
   matchId: string,
   recording: { file: LocalFile; durationSec: number },
-): Promise<void> {
+): Promise<boolean> {
   const fileId = await localFiles.keep(recording.file);
-  await queue(matchId, { type: 'voice', fileId, durationSec: recording.durationSec });
+  return queue(matchId, { type: 'voice', fileId, durationSec: recording.durationSec });
 }
 
 export async function retryMessage(message: UnsentMessage): Promise<void> {
@@ -117,6 +124,7 @@ export async function discardMessage(message: UnsentMessage): Promise<void> {
 export function startOutbox(): () => void {
   restoring = accountStorage
     .get<UnsentMessage[]>(STORED_AS)
+    .catch(() => null)
     .then((kept) => store.dispatch(outboxActions.restored(kept ?? [])));
   void restoring.then(sendAll);
   const stopWatching = online.subscribe(sendAll);

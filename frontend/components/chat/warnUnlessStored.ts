@@ -1,0 +1,5 @@
+import { showToast } from '../ui';
+
+export function warnUnlessStored(stored: boolean): void {
+  if (!stored) showToast("This device couldn't store your message. Keep the app open until it's sent.");
+}
