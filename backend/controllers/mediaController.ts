@@ -42,9 +42,8 @@ export const getStaffMediaUrl = (call: MemberCall): Promise<MediaUrl> => urlFor(
 export async function getFile(call: PublicCall): Promise<void> {
   const { ctx, req, res } = call;
   const { contentType, length, open } = await fileBehindUrl(ctx, keyOf(call), req.query.token);
-  // A browser may keep the bytes, but must ask before each use.
-  res.set({ 'Cache-Control': 'private, no-cache', ETag: `"${length}"`, 'Accept-Ranges': 'bytes' });
-  if (req.fresh) return void res.status(304).end();
+  // A browser's disk cache would outlast a sign-out or a block.
+  res.set({ 'Cache-Control': 'no-store', 'Accept-Ranges': 'bytes' });
 
   const ranges = req.range(length, { combine: true });
   if (ranges === -1) {

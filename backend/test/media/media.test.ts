@@ -59,7 +59,7 @@ describe('a file URL', () => {
     const url = await urlOf(ada, intro);
     const whole = await ada.call<Buffer>('GET', url);
     expect(whole.headers.get('content-type')).toBe('audio/mp4');
-    expect(whole.headers.get('cache-control')).toBe('private, no-cache');
+    expect(whole.headers.get('cache-control')).toBe('no-store');
 
     const tail = await fetch(url, { headers: { range: 'bytes=-100' } });
     const { length } = whole.body;
