@@ -26,6 +26,7 @@ function isClientEvent(event: unknown): event is keyof ClientEvents {
 /** Checks each client event, runs one member's events in the order sent, and always answers. */
 export class Dispatcher {
   private readonly members = new Turns();
+  private readonly urgent = new Turns();
   private readonly budget = new RateLimiterMemory(EVENT_BUDGET);
 
   constructor(
@@ -33,10 +34,24 @@ export class Dispatcher {
     private readonly publisher: StatePublisher,
   ) {}
 
-  /** Runs `task` after the member's earlier events, and then sends their state. */
-  async inTurn<Result>(socket: Socket, userId: string, task: () => Promise<Result>): Promise<Result> {
+  /** Records that a socket has come or gone. Even urgent events wait for that. */
+  connectionChanged(socket: Socket, userId: string, task: () => Promise<void>): Promise<void> {
+    const recording = this.members.take(userId, task);
+    this.urgent.hold(userId, recording);
+    return this.thenPublish(socket, userId, recording);
+  }
+
+  /** An urgent task passes the member's ordinary events, but none that follows passes it. */
+  private inTurn<Result>(userId: string, isUrgent: boolean, task: () => Promise<Result>): Promise<Result> {
+    if (!isUrgent) return this.members.take(userId, task);
+    const running = this.urgent.take(userId, task);
+    this.members.hold(userId, running);
+    return running;
+  }
+
+  private async thenPublish<Result>(socket: Socket, userId: string, work: Promise<Result>): Promise<Result> {
     try {
-      return await this.members.take(userId, task);
+      return await work;
     } finally {
       await Promise.all([
         this.publisher.publish(this.live, userId, socket),
@@ -90,9 +105,11 @@ export class Dispatcher {
     if (!(await allowed) && !(await cutting)) {
       throw new Refusal(429, 'rate_limited', 'That was a lot at once. Please wait a moment.');
     }
-    return this.inTurn(socket, userId, async () => {
+    const isUrgent = event === 'date:leave' || event === 'date:reportSheet';
+    const work = this.inTurn(userId, isUrgent, async () => {
       await cutting;
       return handler({ live, connection, userId, receivedAt }, payload);
     });
+    return this.thenPublish(socket, userId, work);
   }
 }

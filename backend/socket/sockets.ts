@@ -100,7 +100,7 @@ export class Sockets {
     const connection = socket.data as Connection;
     const { userId } = connection;
     const inTurn = (task: () => Promise<void>): void => {
-      dispatcher.inTurn(socket, userId, task).catch((err: unknown) => {
+      dispatcher.connectionChanged(socket, userId, task).catch((err: unknown) => {
         if (!live.stopped.aborted) live.log.error({ err }, 'A change of connection could not be recorded');
       });
     };

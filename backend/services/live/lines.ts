@@ -35,7 +35,7 @@ export async function dialLine(
 ): Promise<{ lineId: string; sdp: string }> {
   const { userId } = connection;
   const host = (await hostOf(await readSeat(userId))) ?? (await likelyHost(live, userId));
-  const answer = await live.cluster.call(host, 'dial', userId, offer);
+  // The seat moves first, or the other device would see its line go and dial to take it back.
   await holdSeat(live, connection, 'take');
-  return answer;
+  return live.cluster.call(host, 'dial', userId, offer);
 }

@@ -15,6 +15,11 @@ export class Turns {
     void finished.then(() => this.last.get(key) === finished && this.last.delete(key));
     return result;
   }
+
+  /** Makes the key's later tasks wait for work that runs elsewhere, however that ends. */
+  hold(key: string, work: Promise<unknown>): void {
+    this.take(key, () => work).catch(() => undefined);
+  }
 }
 
 /** Tries until the database takes it, for what must not be lost to an outage. A refusal is an answer. */
