@@ -2,7 +2,7 @@ import { mongo } from 'mongoose';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { HeadlessMember } from '../../headless/HeadlessMember.ts';
 import { startDate } from '../../headless/stories.ts';
-import { expectNoAudio, stallableDatabase } from '../dates/stage.ts';
+import { expectNoAudio, hearEachOther, stallableDatabase } from '../dates/stage.ts';
 import { canRunS3, startLocalS3 } from '../support/localS3.ts';
 import { startServerProcess } from '../support/serverProcess.ts';
 
@@ -29,8 +29,6 @@ async function membersOn(...servers) {
   cast.push(...members);
   return members;
 }
-
-const hearEachOther = (...members) => Promise.all(members.map((member) => member.audio.hear(10)));
 
 /** The server that carries a date, and the other one. */
 async function serversOf(dateId) {

@@ -4,7 +4,7 @@ import { HeadlessMember } from '../../headless/HeadlessMember.ts';
 import { startDate } from '../../headless/stories.ts';
 import { startLink } from '../support/networkProxy.ts';
 import { startServerProcess } from '../support/serverProcess.ts';
-import { expectNoAudio, outcome, stallableDatabase } from './stage.ts';
+import { expectNoAudio, hearEachOther, outcome, stallableDatabase } from './stage.ts';
 
 /** A date on a server process of its own, on the real clock. */
 async function realDate(onTestFinished, env = {}) {
@@ -20,8 +20,6 @@ async function realDate(onTestFinished, env = {}) {
   const dateId = await startDate(ada, ben);
   return { server, ada, ben, link, dateId, endsAt: ada.state.endsAt };
 }
-
-const hearEachOther = (...members) => Promise.all(members.map((member) => member.audio.hear(10)));
 
 // These wait out real seconds, so they wait together.
 describe.concurrent('faults in real time', { timeout: 120_000 }, () => {

@@ -72,3 +72,6 @@ export async function expectNoAudio(...listeners: HeadlessMember[]) {
   await sleep(400);
   expect(counts()).toEqual(before);
 }
+
+export const hearEachOther = (...members: HeadlessMember[]) =>
+  Promise.all(members.map((member) => member.audio.hear(10)));
