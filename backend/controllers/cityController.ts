@@ -9,8 +9,8 @@ export async function getCities({ req }: MemberCall): Promise<Page<City>> {
   return { items: await searchCities(parse(citySearchSchema, req.query).q) };
 }
 
-export async function getNearestCity({ req }: MemberCall): Promise<City> {
-  const city = await nearestCity(parse(positionSchema, req.query));
+export function getNearestCity({ req }: MemberCall): City {
+  const city = nearestCity(parse(positionSchema, req.query));
   if (!city) throw new Refusal(404, 'no_city_near', "We couldn't find a city near you. Type one instead.");
   return city;
 }

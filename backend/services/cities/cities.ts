@@ -9,29 +9,30 @@ const RESULTS = 10;
 const CANDIDATES = 60;
 const MAX_QUERY_WORDS = 6;
 
-const table = gunzipSync(readFileSync(TABLE_FILE));
+/** Held as one character for each byte, which a pattern searches fastest. */
+const table = gunzipSync(readFileSync(TABLE_FILE)).toString('latin1');
 const countries = new Intl.DisplayNames('en', { type: 'region' });
 
-/** The largest cities whose row holds `text`. */
-function citiesWith(text: string, limit: number): CityRecord[] {
-  const found: CityRecord[] = [];
-  let at = table.indexOf(text);
-  while (at !== -1 && found.length < limit) {
-    const end = table.indexOf('\n', at + 1);
-    found.push(fromRow(table.toString('utf8', table.lastIndexOf('\n', at) + 1, end)));
-    at = table.indexOf(text, end);
-  }
-  return found;
+/** The pattern that matches the bytes of `text` and nothing else. */
+const literally = (text: string): string => Buffer.from(text).toString('hex').replace(/../g, '\\x$&');
+
+const rowStart = (at: number): number => table.lastIndexOf('\n', at) + 1;
+
+function cityAt(at: number): CityRecord {
+  const row = table.slice(rowStart(at), table.indexOf('\n', at + 1));
+  return fromRow(Buffer.from(row, 'latin1').toString());
 }
 
-/** One pass over the table takes milliseconds, so other work gets its turn between passes. */
-async function searchEach(texts: string[], limit: number): Promise<CityRecord[][]> {
-  const results: CityRecord[][] = [];
-  for (const text of texts) {
-    await setImmediate();
-    results.push(citiesWith(text, limit));
+/** The largest cities with a key that starts with `name`, in four lists from the loosest match to the closest. */
+function citiesCalled(name: string): CityRecord[][] {
+  const closestLast = [0, 1, 2, 3].map(() => new Set<number>());
+  const keys = new RegExp(`\\|(=?)${literally(name)}`, 'g');
+  for (let key = keys.exec(table); key; key = keys.exec(table)) {
+    const isWhole = table[keys.lastIndex] === '|';
+    const rows = closestLast[(isWhole ? 2 : 0) + (key[1] ? 1 : 0)];
+    if (rows && rows.size < CANDIDATES) rows.add(rowStart(key.index));
   }
-  return results;
+  return closestLast.map((rows) => [...rows].map(cityAt));
 }
 
 function toCity({ id, name, region, countryCode }: CityRecord): City {
@@ -44,10 +45,9 @@ function liesIn(city: CityRecord, area: string): boolean {
 }
 
 /** A closer match is worth a city ten times the size, and the right state or country outweighs both. */
-async function rank(name: string, area: string): Promise<CityRecord[]> {
-  const closestLast = [`|${name}`, `|=${name}`, `|${name}|`, `|=${name}|`];
+function rank(name: string, area: string): CityRecord[] {
   const scored = new Map<string, { city: CityRecord; score: number }>();
-  for (const [closeness, cities] of (await searchEach(closestLast, CANDIDATES)).entries()) {
+  for (const [closeness, cities] of citiesCalled(name).entries()) {
     for (const city of cities) {
       const score = closeness + Math.log10(city.population + 1) + (liesIn(city, area) ? 10 : 0);
       scored.set(city.id, { city, score });
@@ -57,7 +57,8 @@ async function rank(name: string, area: string): Promise<CityRecord[]> {
 }
 
 export function findCity(id: string): CityRecord | undefined {
-  return /^\d+$/.test(id) ? citiesWith(`\n${id}\t`, 1)[0] : undefined;
+  const at = /^\d+$/.test(id) ? table.indexOf(`\n${id}\t`) : -1;
+  return at === -1 ? undefined : cityAt(at);
 }
 
 /** Best first. Words after the name, as in "Paris, TX" or "london canada", choose among namesakes. */
@@ -68,22 +69,24 @@ export async function searchCities(query: string): Promise<City[]> {
     .filter(Boolean)
     .slice(0, MAX_QUERY_WORDS);
   for (let length = words.length; length > 0; length--) {
-    const found = await rank(words.slice(0, length).join(''), words.slice(length).join(''));
+    // A pass over the table takes milliseconds, so other work gets its turn between passes.
+    await setImmediate();
+    const found = rank(words.slice(0, length).join(''), words.slice(length).join(''));
     if (found.length > 0) return found.slice(0, RESULTS).map(toCity);
   }
   return [];
 }
 
 /** A large city reaches further than a small one, or the middle of Tokyo would be one of its suburbs. */
-export async function nearestCity(position: Position): Promise<City | undefined> {
+export function nearestCity(position: Position): City | undefined {
   const steps = [-1, 0, 1];
   const remoteness = (city: CityRecord): number =>
     (distanceKm(position, city) + 2) / Math.sqrt(city.population + 1);
   const cells = steps.flatMap((north) =>
-    steps.map((east) => `|${cellKey({ lat: position.lat + north, lng: position.lng + east })}|`),
+    steps.map((east) => cellKey({ lat: position.lat + north, lng: position.lng + east })),
   );
-  const [nearest] = (await searchEach(cells, Infinity))
-    .flat()
+  const [nearest] = [...table.matchAll(new RegExp(`\\|(?:${cells.map(literally).join('|')})\\|`, 'g'))]
+    .map(({ index }) => cityAt(index))
     .sort((one, other) => remoteness(one) - remoteness(other));
   return nearest && toCity(nearest);
 }

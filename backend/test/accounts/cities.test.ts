@@ -24,7 +24,7 @@ it.each([
   expect(`${best.name}, ${best.area}`).toBe(expected);
 });
 
-it.each(['', '  ', '|', '.*', '|=\t\n', 'qqqqzzzz'])('finds nothing for %j', async (query) => {
+it.each(['', '  ', '|', '.*', '++', '|=\t\n', 'qqqqzzzz'])('finds nothing for %j', async (query) => {
   expect(await searchCities(query)).toEqual([]);
 });
 
@@ -44,8 +44,8 @@ it.each([
   [-33.87, 151.21, 'Sydney'],
   [51.48, 0.01, 'London'],
   [-16.6, -179.9, 'Labasa'],
-])('puts %d, %d in %s', async (lat, lng, name) => {
-  expect((await nearestCity({ lat, lng }))?.name).toBe(name);
+])('puts %d, %d in %s', (lat, lng, name) => {
+  expect(nearestCity({ lat, lng })?.name).toBe(name);
 });
 
 it("gives a city's centre to two decimals, with its time zone", () => {
