@@ -15,4 +15,6 @@ const schema = new Schema<CaseRecord>(
   { versionKey: false },
 );
 
+schema.index({ autoSuspended: 1, _id: 1 }, { partialFilterExpression: { autoSuspended: true } });
+
 export const Case = model<CaseRecord>('Case', schema);

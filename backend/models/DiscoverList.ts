@@ -5,16 +5,19 @@ export interface DiscoverListRecord {
   _id: string;
   viewerId: string;
   memberIds: string[];
+  startedAt: Date;
   usedAt: Date;
 }
 
 const KEEP_SEC = 24 * 60 * 60;
 
 const schema = new Schema<DiscoverListRecord>(
-  { _id: String, viewerId: String, memberIds: [String], usedAt: Date },
+  { _id: String, viewerId: String, memberIds: [String], startedAt: Date, usedAt: Date },
   { versionKey: false },
 );
 
 schema.index({ usedAt: 1 }, { expireAfterSeconds: KEEP_SEC });
+schema.index({ viewerId: 1 });
+schema.index({ startedAt: 1 });
 
 export const DiscoverList = model<DiscoverListRecord>('DiscoverList', schema);

@@ -9,7 +9,11 @@ export interface PasskeyChallengeRecord {
 }
 
 const schema = new Schema<PasskeyChallengeRecord>(
-  { _id: String, userId: { type: String, default: null }, expiresAt: { type: Date, expires: 0 } },
+  {
+    _id: String,
+    userId: { type: String, default: null, index: true },
+    expiresAt: { type: Date, expires: 0 },
+  },
   { versionKey: false },
 );
 

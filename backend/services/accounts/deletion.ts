@@ -6,7 +6,7 @@ import { Verification } from '../../models/Verification.ts';
 import { forgetChat } from '../chat/forgetChat.ts';
 import { announceToMatches } from '../chat/matches.ts';
 import type { Context } from '../context.ts';
-import { forgetDiscover } from '../discover/forgetDiscover.ts';
+import { forgetDiscover, forgetInLists } from '../discover/forgetDiscover.ts';
 import { forgetLive } from '../live/forgetLive.ts';
 import { releaseAllMedia } from '../media/claim.ts';
 import { refreshListing } from '../profiles/listing.ts';
@@ -63,7 +63,7 @@ function graceEnd({ deletedAt }: UserRecord): number {
   return (deletedAt?.getTime() ?? 0) + GRACE_MS;
 }
 
-async function erase(ctx: Context, userId: string, inGrace: boolean): Promise<void> {
+async function erase(ctx: Context, { _id: userId, deletedAt }: UserRecord, inGrace: boolean): Promise<void> {
   await shutOut(ctx, userId);
   await Profile.deleteOne({ _id: userId });
   await Verification.deleteOne({ _id: userId });
@@ -71,6 +71,7 @@ async function erase(ctx: Context, userId: string, inGrace: boolean): Promise<vo
   await PasskeyChallenge.deleteMany({ userId });
   await forgetLive(userId);
   await forgetDiscover(userId);
+  if (deletedAt && !inGrace) await forgetInLists(userId, deletedAt);
   await forgetChat(userId, { reportable: inGrace });
   await forgetSafety(ctx, userId);
   await releaseAllMedia(ctx, userId);
@@ -102,7 +103,7 @@ export async function eraseDueAccounts(ctx: Context): Promise<void> {
     ).lean();
     if (!user) return;
     const inGrace = now.getTime() < graceEnd(user);
-    await erase(ctx, user._id, inGrace);
+    await erase(ctx, user, inGrace);
     await removeOrKeep(ctx, user, inGrace);
   }
 }

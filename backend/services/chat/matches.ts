@@ -58,7 +58,7 @@ export async function requireThread(userId: string, matchId: string): Promise<Th
 }
 
 /** The member's match, if it stands and both may still talk; otherwise a refusal. */
-export async function requireMatch(_ctx: Context, userId: string, matchId: string): Promise<Thread> {
+export async function requireMatch(userId: string, matchId: string): Promise<Thread> {
   const thread = await requireThread(userId, matchId);
   if (!(await bothActive(userId, thread.partnerId))) {
     throw new Refusal(403, 'member_unavailable', "This member isn't available any more.");

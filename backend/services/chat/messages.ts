@@ -36,7 +36,7 @@ async function checkedContent(
     match._id,
   );
   // Converting takes a moment, in which the match may have ended.
-  await requireMatch(ctx, senderId, match._id);
+  await requireMatch(senderId, match._id);
   return { type: 'voice', audioKey: key, durationSec, waveform };
 }
 
@@ -62,7 +62,7 @@ export async function sendMessage(
   matchId: string,
   request: MessageRequest,
 ): Promise<ChatMessage> {
-  const { match, partnerId } = await requireMatch(ctx, senderId, matchId);
+  const { match, partnerId } = await requireMatch(senderId, matchId);
   const identity = { matchId, senderId, clientId: request.clientId };
   const stored =
     (await Message.findOne(identity).lean()) ??

@@ -72,7 +72,11 @@ async function firstPage(visit: Visit): Promise<Page<PublicProfile>> {
     .slice(0, 32);
   const [items] = await Promise.all([
     stillFitting(visit, memberIds.slice(0, PAGE_SIZE)),
-    DiscoverList.updateOne({ _id }, { $setOnInsert: { viewerId, memberIds }, usedAt: now }, { upsert: true }),
+    DiscoverList.updateOne(
+      { _id },
+      { $setOnInsert: { viewerId, memberIds, startedAt: now }, usedAt: now },
+      { upsert: true },
+    ),
   ]);
   return { items, next: `${_id}.${PAGE_SIZE}` };
 }

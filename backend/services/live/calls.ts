@@ -57,7 +57,8 @@ export class Calls<Call extends CallRecord, Command> {
     const { model } = this.kind;
     const hosted = model as unknown as Model<CallRecord>;
     const { cluster } = live;
-    for (const from of await hosted.distinct('host', UNSETTLED)) {
+    // Without a condition on `host` the index is not used, and every call ever held is read.
+    for (const from of await hosted.distinct('host', { host: { $gt: '' }, ...UNSETTLED })) {
       if (cluster.draining || (await cluster.find(from))) continue;
       const orphans = await hosted.distinct('_id', { host: from, ...UNSETTLED });
       await Promise.all(

@@ -54,7 +54,7 @@ async function vacateSeat(userId: string, matchId: string): Promise<void> {
 
 export async function joinRoom(live: LiveContext, connection: Connection, matchId: string): Promise<void> {
   const { userId } = connection;
-  const { match } = await requireMatch(live, userId, matchId);
+  const { match } = await requireMatch(userId, matchId);
   await vacateSeat(userId, matchId);
 
   let room: AudioRoomRecord | null = null;
@@ -72,7 +72,7 @@ export async function joinRoom(live: LiveContext, connection: Connection, matchI
   });
 
   // A block or unmatch that came meanwhile found no room to end, and an ending found no seat to free.
-  const stands = await requireMatch(live, userId, matchId).then(Boolean, () => false);
+  const stands = await requireMatch(userId, matchId).then(Boolean, () => false);
   room = await rooms.commit(live, roomId, stands ? { type: 'tick' } : { type: 'end', userId });
   if (!room.active)
     await changeSeat(userId, (seat) => (seat.callId === roomId ? toIdle(seat, 'roomEnded') : seat));

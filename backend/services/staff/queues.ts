@@ -1,12 +1,13 @@
 import type { Page } from '@audio-dating/contracts/api';
 import type { ReportReason } from '@audio-dating/contracts/safety';
-import type {
-  AuditItem,
-  CaseSummary,
-  FlaggedMember,
-  Overview,
-  ReportStatus,
-  StaffReport,
+import {
+  type AuditItem,
+  type CaseSummary,
+  type FlaggedMember,
+  type Overview,
+  REPORT_STATUSES,
+  type ReportStatus,
+  type StaffReport,
 } from '@audio-dating/contracts/staff';
 import { AuditEntry } from '../../models/AuditEntry.ts';
 import { Case } from '../../models/Case.ts';
@@ -35,12 +36,14 @@ export async function overview(): Promise<Overview> {
 }
 
 export function listReports(offset: number, status?: ReportStatus): Promise<Page<StaffReport>> {
-  const query = Report.find(status ? { status } : {}).sort({ createdAt: -1, _id: 1 });
+  // Naming every status lets the index give the order, so that only the page is read.
+  const query = Report.find({ status: { $in: status ? [status] : REPORT_STATUSES } }).sort({ createdAt: -1 });
   return pageFrom(offset, query.lean(), toStaffReports);
 }
 
 /** Open reports by person: underage first, then the automatically suspended, then the longest waiting. */
-export function listCases(offset: number): Promise<Page<CaseSummary>> {
+export async function listCases(offset: number): Promise<Page<CaseSummary>> {
+  const autoSuspended = await Case.distinct('_id', { autoSuspended: true });
   const query = Report.aggregate<{
     _id: string;
     openReports: number;
@@ -55,8 +58,7 @@ export function listCases(offset: number): Promise<Page<CaseSummary>> {
       underage: { $max: { $in: ['underage', '$reasons'] } },
       since: { $min: '$createdAt' },
     })
-    .lookup({ from: Case.collection.name, localField: '_id', foreignField: '_id', as: 'case' })
-    .addFields({ autoSuspended: { $in: [true, '$case.autoSuspended'] } })
+    .addFields({ autoSuspended: { $in: ['$_id', autoSuspended] } })
     .sort({ underage: -1, autoSuspended: -1, since: 1, _id: 1 });
   return pageFrom(offset, query, async (rows) => {
     const member = await loadMembers(rows.map((row) => row._id));

@@ -27,7 +27,7 @@ export class Authenticator {
     return { credential: { id, rawId: id, type: 'public-key', response, clientExtensionResults: {} } };
   }
 
-  create({ challenge, rp }) {
+  create({ challenge, rp }: { challenge: string; rp: { id: string } }) {
     const { x, y } = this.keys.publicKey.export({ format: 'jwk' });
     const point = (part?: string) => new Uint8Array(Buffer.from(part!, 'base64url'));
     const publicKey = isoCBOR.encode(
@@ -48,7 +48,7 @@ export class Authenticator {
     }));
   }
 
-  get({ challenge, rpId }, { unlocked = true } = {}) {
+  get({ challenge, rpId }: { challenge: string; rpId: string }, { unlocked = true } = {}) {
     const authenticatorData = Buffer.concat([
       sha256(rpId),
       Buffer.from([PRESENT | (unlocked ? VERIFIED : 0), 0, 0, 0, 0]),
