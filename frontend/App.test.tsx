@@ -1,9 +1,11 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 import { Platform } from 'react-native';
 import { App } from './App';
 import { http } from './services/http';
 import { restoreOnboarding } from './services/onboardingProgress';
+import { beforeSignOut, signOut } from './services/session';
 import { sessionToken } from './services/sessionToken';
 import { readyMember } from './test/renderScreen';
 
@@ -44,4 +46,25 @@ test.each([
     fireEvent.press(await screen.findByRole('button', { name }, { timeout: 20_000 }));
   }
   expect(await screen.findByRole('button', { name: 'Download my data' })).toBeOnTheScreen();
+});
+
+test("a session that the server ends lands on Welcome with the server's reason, and one's own sign-out with none", async () => {
+  const message = 'Your account has been suspended. Sign in again to see why.';
+  jest.spyOn(http, 'get').mockRestore();
+  http.defaults.adapter = async (config) => {
+    const response = { status: 401, data: { error: { code: 'signed_out', message } } };
+    throw new AxiosError('Refused', undefined, config, undefined, response);
+  };
+  sessionToken.set('suspended');
+  render(<App />);
+  expect(await screen.findByText(message, {}, { timeout: 20_000 })).toBeOnTheScreen();
+
+  const stop = beforeSignOut(() => http.post('/auth/sign-out'));
+  await act(async () => {
+    sessionToken.set('leaving');
+    await signOut();
+  });
+  stop();
+  expect(await screen.findByText('Talk first. See later.')).toBeOnTheScreen();
+  expect(screen.queryByText(message)).toBeNull();
 });

@@ -3,7 +3,7 @@ import { create, isAxiosError, isCancel } from 'axios';
 import { ApiFailure, NO_ANSWER, UNEXPECTED } from './ApiFailure';
 import { reportReach } from './connectivity';
 import { serverUrl } from './serverUrl';
-import { signOut } from './session';
+import { loseSession } from './session';
 import { sessionToken } from './sessionToken';
 
 export { ApiFailure };
@@ -28,9 +28,10 @@ http.interceptors.response.use(
     const { response, config } = error;
     reportReach('http', response !== undefined);
     if (!response) throw new ApiFailure(NO_ANSWER);
+    const failure = new ApiFailure(response.data?.error ?? UNEXPECTED, response.status);
     // A late refusal of an earlier session must not end the present one.
     if (response.status === 401 && config?.headers.Authorization === `Bearer ${sessionToken.get()}`)
-      void signOut();
-    throw new ApiFailure(response.data?.error ?? UNEXPECTED, response.status);
+      void loseSession(failure.message);
+    throw failure;
   },
 );

@@ -2,6 +2,7 @@ import { signedOut, store } from '../store';
 import { wipeAccountStorage } from './accountStorage';
 import { queryClient } from './queryClient';
 import { sessionToken } from './sessionToken';
+import { createSignal } from './signal';
 import { tokenStore } from './tokenStore';
 
 /** Signing out never waits longer than this for a task, so that it works on a bad network. */
@@ -9,6 +10,9 @@ const TASKS_MS = 2000;
 
 const tasks = new Set<() => unknown>();
 let leaving: Promise<void> | undefined;
+
+/** Why the server ended the last session. Null if the member signed out themselves. */
+export const signedOutBecause = createSignal<string | null>(null);
 
 export async function restoreSession(): Promise<void> {
   sessionToken.set(await tokenStore.read().catch(() => null));
@@ -40,8 +44,19 @@ async function endSession(): Promise<void> {
   await Promise.all([tokenStore.clear(), wipeAccountStorage(token)]);
 }
 
-/** Ends the session on this device and forgets everything about the member. */
-export function signOut(): Promise<void> {
+function leave(): Promise<void> {
   leaving ??= endSession().finally(() => (leaving = undefined));
   return leaving;
+}
+
+/** Ends the session on this device and forgets everything about the member. */
+export function signOut(): Promise<void> {
+  signedOutBecause.set(null);
+  return leave();
+}
+
+/** The same, when the server no longer accepts the session. Welcome shows `reason`. */
+export function loseSession(reason: string): Promise<void> {
+  if (!leaving) signedOutBecause.set(reason);
+  return leave();
 }

@@ -11,8 +11,12 @@ const DAY_MS = 86_400_000;
 const IDLE_MS = 90 * DAY_MS;
 const AUDIENCE = 'session';
 
-export function signedOut(): Refusal {
-  return new Refusal(401, 'signed_out', "You've been signed out. Please sign in again.");
+export function signedOut(status?: AccountStatus): Refusal {
+  const message =
+    status === 'suspended' || status === 'banned'
+      ? `Your account has been ${status}. Sign in again to see why.`
+      : "You've been signed out. Please sign in again.";
+  return new Refusal(401, 'signed_out', message);
 }
 
 export function isStaff(ctx: Context, user: Pick<UserRecord, 'authId' | 'status'>): boolean {
@@ -47,7 +51,8 @@ export async function authenticate(
     Session.findOne({ _id: sessionId, userId }, 'expiresAt').lean(),
     User.findById(userId, 'authId status').lean(),
   ]);
-  if (!session || session.expiresAt <= now || !user || user.status === 'deleted') throw signedOut();
+  if (!session || session.expiresAt <= now || !user || user.status === 'deleted')
+    throw signedOut(user?.status);
 
   const renewedUntil = now.getTime() + IDLE_MS;
   if (renewedUntil - session.expiresAt.getTime() > DAY_MS) {

@@ -32,7 +32,10 @@ describe('automatic suspension', () => {
   test('five from five do, once, until a moderator dismisses them', async () => {
     const ben = await reporter();
     await reportedBy(5, ben);
-    expect((await ben.call('GET', '/me')).status).toBe(401);
+    expect(await ben.call('GET', '/me')).toMatchObject({
+      status: 401,
+      body: { error: { message: 'Your account has been suspended. Sign in again to see why.' } },
+    });
     const again = await signInAgain(ben);
     expect(await again.me()).toMatchObject({ status: 'suspended', notice: { kind: 'suspended' } });
     expect((await caseOf(ben)).history.map(({ action }) => action)).toEqual(['autoSuspend', 'verify']);

@@ -1,8 +1,8 @@
 import type { SignedIn } from '@audio-dating/contracts/account';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { http, type ApiFailure } from '../../services/http';
-import { signIn } from '../../services/session';
+import { signedOutBecause, signIn } from '../../services/session';
 
 /** Not a route's parameter, which the web app would put in its URL, and so in history and proxies' logs. */
 let codeSentTo: string | null = null;
@@ -15,6 +15,10 @@ async function signInThrough(path: string, body?: object): Promise<void> {
 /** The address whose code the screen was opened for. Null after a reload or from a link. */
 export function useCodeAddress(): string | null {
   return useState(codeSentTo)[0];
+}
+
+export function useSignedOutReason(): string | null {
+  return useSyncExternalStore(signedOutBecause.subscribe, signedOutBecause.get);
 }
 
 export function useRequestCode(): UseMutationResult<unknown, ApiFailure, string> {

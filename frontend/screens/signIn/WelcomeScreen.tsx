@@ -8,8 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { PasskeySignIn } from '../../components/account/PasskeySignIn';
 import { SlowCall } from '../../components/signIn/SlowCall';
 import { WelcomePicture } from '../../components/signIn/WelcomePicture';
-import { Button, FieldError, Logo, Screen, Tappable, Text, TextField } from '../../components/ui';
-import { useDemoSignIn, useRequestCode } from '../../hooks/signIn/useSignIn';
+import { Banner, Button, FieldError, Logo, Screen, Tappable, Text, TextField } from '../../components/ui';
+import { useDemoSignIn, useRequestCode, useSignedOutReason } from '../../hooks/signIn/useSignIn';
 import { useAuthOptions } from '../../hooks/useAuthOptions';
 import { space } from '../../theme';
 
@@ -23,6 +23,7 @@ export function WelcomeScreen(): ReactNode {
   const options = useAuthOptions();
   const request = useRequestCode();
   const demo = useDemoSignIn();
+  const signedOutReason = useSignedOutReason();
   const form = useForm({
     defaultValues: { email: '' },
     resolver: joiResolver(codeRequestSchema, { errors: { wrap: { label: false } } }),
@@ -37,7 +38,7 @@ export function WelcomeScreen(): ReactNode {
   return (
     <Screen contentStyle={styles.content}>
       <Logo />
-      <WelcomePicture />
+      {signedOutReason ? <Banner tone="warning" message={signedOutReason} /> : <WelcomePicture />}
       <View style={styles.pitch}>
         <Text level={1} variant="display">
           Talk first. See later.
