@@ -22,7 +22,7 @@ function Pages(): ReactNode {
   if (!fontsReady) return null;
   if (stage === 'signedOut' || (stage && signedIn.data))
     return <RootNavigator stage={stage} signedIn={signedIn.data} />;
-  if (signedIn.error) return <ErrorState error={signedIn.error} onRetry={() => void signedIn.refetch()} />;
+  if (signedIn.error) return <ErrorState error={signedIn.error} onRetry={() => void signedIn.retry()} />;
   return error ? <ErrorState error={error} onRetry={() => void refreshMe()} /> : <LoadingState />;
 }
 

@@ -1,22 +1,36 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
+import type { ApiFailure } from '../services/ApiFailure';
+import { reloadApp } from '../services/reloadApp';
 import { sessionToken } from '../services/sessionToken';
 import { loadSignedInApp } from './loadSignedInApp';
 import type { SignedInApp } from './signedInApp';
 
+interface Loading {
+  data?: SignedInApp;
+  error: ApiFailure | null;
+  retry(): Promise<void>;
+}
+
 /** Loads what follows sign-in as soon as there is a token. With `fetchAhead`, it doesn't wait for one. */
-export function useSignedInApp({ fetchAhead }: { fetchAhead: boolean }): UseQueryResult<SignedInApp> {
+export function useSignedInApp({ fetchAhead }: { fetchAhead: boolean }): Loading {
   const token = useSyncExternalStore(sessionToken.subscribe, sessionToken.get);
   useEffect(() => {
     // Nobody is waiting for it yet, and sign-in tries again.
     if (fetchAhead) loadSignedInApp().catch(() => undefined);
   }, [fetchAhead]);
 
-  return useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: ['signedInApp'],
     queryFn: loadSignedInApp,
     enabled: Boolean(token),
     staleTime: Infinity,
     structuralSharing: false,
   });
+
+  async function retry(): Promise<void> {
+    // After an update of the server, the script that this page asks for is gone for good.
+    if ((await refetch()).isError) await reloadApp();
+  }
+  return { data, error, retry };
 }

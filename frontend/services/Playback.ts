@@ -1,6 +1,7 @@
-import { createAudioPlayer, type AudioPlayer, type AudioStatus } from 'expo-audio';
+import type { AudioPlayer, AudioStatus } from 'expo-audio';
 import { ApiFailure } from './ApiFailure';
 import { audioSession } from './audioSession';
+import { createPlayer } from './createPlayer';
 import { mediaUrlQuery } from './mediaUrls';
 import { queryClient } from './queryClient';
 import { createSignal } from './signal';
@@ -60,8 +61,7 @@ export class Playback {
       const [allowed, uri] = await Promise.all([audioSession.claim('playback', this), this.address(renew)]);
       if (attempt !== this.attempt) return;
       if (!allowed) return this.stop("Recordings can't play during a call.");
-      // Otherwise iOS gives up the audio session a moment after the sound stops, which can silence a new call.
-      const player = createAudioPlayer({ uri }, { updateInterval: 200, keepAudioSessionActive: true });
+      const player = createPlayer({ uri }, { updateInterval: 200 });
       this.player = player;
       player.addListener('playbackStatusUpdate', (status) => {
         if (attempt === this.attempt) this.follow(status, renew);

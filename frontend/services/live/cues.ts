@@ -1,10 +1,11 @@
-import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
+import type { AudioPlayer } from 'expo-audio';
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { Vibration } from 'react-native';
 import end from '../../assets/sounds/end.wav';
 import match from '../../assets/sounds/match.wav';
 import nudge from '../../assets/sounds/nudge.wav';
 import start from '../../assets/sounds/start.wav';
+import { createPlayer } from '../createPlayer';
 
 const CUES = {
   // Long enough to be felt in a pocket.
@@ -19,8 +20,7 @@ export type Cue = keyof typeof CUES;
 const players = new Map<Cue, AudioPlayer>();
 
 function playerFor(cue: Cue): AudioPlayer {
-  // Without this option iOS ends the audio session when the sound stops, which silences the call.
-  const player = players.get(cue) ?? createAudioPlayer(CUES[cue].sound, { keepAudioSessionActive: true });
+  const player = players.get(cue) ?? createPlayer(CUES[cue].sound);
   players.set(cue, player);
   return player;
 }
