@@ -86,9 +86,11 @@ export class CallAudio {
   }
 
   private releaseMicrophone(): void {
+    // Giving a device back can take a while, so both directions are silenced first.
+    if (this.microphone) this.microphone.track.enabled = false;
+    this.detach();
     this.microphone?.release();
     this.microphone = null;
-    this.detach();
   }
 
   private end(): void {
