@@ -11,13 +11,13 @@ import {
   inSeconds,
   never,
   onDate,
-  pass,
   queued,
   refusal,
   reveal,
   serverSays,
   side,
 } from '../test/live/liveStory';
+import { pass } from '../test/pass';
 import { readyMember, renderScreen } from '../test/renderScreen';
 import { LiveLayer } from './LiveLayer';
 

@@ -21,6 +21,14 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+// Its slide and fade run on real timers, and would go on drawing between a test's steps.
+jest.mock('react-native-modal', () => {
+  const { createElement } = require('react');
+  const { Modal } = require('react-native');
+  return function StillModal({ isVisible, onBackButtonPress, children }) {
+    return createElement(Modal, { visible: isVisible, onRequestClose: onBackButtonPress }, children);
+  };
+});
 jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');
 jest.mock('expo-image', () => ({ Image: 'Image' }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));

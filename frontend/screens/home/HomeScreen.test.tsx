@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { http } from '../../services/http';
 import { runLiveClient } from '../../services/live/liveClient';
 import { scheduleReminder } from '../../services/notifications/reminders';
-import { inSeconds, pass } from '../../test/live/liveStory';
+import { inSeconds } from '../../test/live/liveStory';
+import { pass } from '../../test/pass';
 import { readyMember, renderScreen } from '../../test/renderScreen';
 import { HomeScreen } from './HomeScreen';
 

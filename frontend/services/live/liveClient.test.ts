@@ -13,13 +13,13 @@ import {
   inSeconds,
   never,
   onDate,
-  pass,
   queued,
   refusal,
   reveal,
   serverSays,
   side,
 } from '../../test/live/liveStory';
+import { pass } from '../../test/pass';
 import { audioSession } from '../audioSession';
 import { playCue } from './cues';
 import { live, runLiveClient } from './liveClient';

@@ -1,11 +1,16 @@
-import { createSlice, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { rootReducer } from '../../store';
 import { NOT_LIVE, type LiveView } from './liveView';
 
 const slice = createSlice({
   name: 'live',
   initialState: NOT_LIVE,
-  reducers: { liveViewChanged: (_view, action: PayloadAction<LiveView>) => action.payload },
+  reducers: {
+    // Parts that are equal keep their identity, so that a screen renders only when what it shows has changed.
+    liveViewChanged: (view, { payload }: PayloadAction<LiveView>) =>
+      replaceEqualDeep(original(view), payload),
+  },
 });
 
 declare module '../../store' {

@@ -1,12 +1,12 @@
 import { act } from '@testing-library/react-native';
 import { wipeAccountStorage } from '../../services/accountStorage';
 import { sessionToken } from '../../services/sessionToken';
+import { pass } from '../pass';
 import { server } from './fakeSocket';
 import { device, microphones, peers } from './fakeWebRtc';
 
 const TOKEN = 'a token for the live tests';
 
-export const pass = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 export const inSeconds = (seconds) => new Date(Date.now() + seconds * 1000).toISOString();
 export const refusal = (code, message = code) => ({ ok: false, error: { code, message } });
 export const never = () => new Promise(() => {});
