@@ -11,24 +11,49 @@ function keyOf(name: string): string | null {
   return token ? prefixOf(token) + name : null;
 }
 
+async function keysFrom(start: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(start));
+}
+
 /** JSON kept on the device for the signed-in member, until they sign out. Signed out, it keeps nothing. */
 export const accountStorage = {
-  async get<Value>(name: string): Promise<Value | null> {
+  /** Null if there is none or it is damaged. Rejects if the device cannot read it just now. */
+  async read<Value>(name: string): Promise<Value | null> {
     const key = keyOf(name);
     const json = key && (await AsyncStorage.getItem(key));
-    return json ? (JSON.parse(json) as Value) : null;
+    try {
+      return json ? (JSON.parse(json) as Value) : null;
+    } catch {
+      return null;
+    }
   },
-  async set(name: string, value: unknown): Promise<void> {
-    const key = keyOf(name);
-    if (key) await AsyncStorage.setItem(key, JSON.stringify(value));
+
+  /** For a value that the app can do without: one that cannot be read counts as none. */
+  get<Value>(name: string): Promise<Value | null> {
+    return accountStorage.read<Value>(name).catch(() => null);
   },
-  async remove(name: string): Promise<void> {
+
+  /** Null removes it. Answers whether the device stored the change. */
+  async set(name: string, value: unknown): Promise<boolean> {
     const key = keyOf(name);
-    if (key) await AsyncStorage.removeItem(key);
+    if (!key) return false;
+    try {
+      await (value === null
+        ? AsyncStorage.removeItem(key)
+        : AsyncStorage.setItem(key, JSON.stringify(value)));
+      return true;
+    } catch {
+      return false;
+    }
+  },
+
+  /** The ids of the values that are named `<name>.<id>`. */
+  async idsUnder(name: string): Promise<string[]> {
+    const start = keyOf(`${name}.`);
+    return start ? (await keysFrom(start)).map((key) => key.slice(start.length)) : [];
   },
 };
 
 export async function wipeAccountStorage(token: string): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefixOf(token))));
+  await AsyncStorage.multiRemove(await keysFrom(prefixOf(token)));
 }

@@ -3,10 +3,13 @@ import { randomUUID } from 'expo-crypto';
 
 const KEY = 'audio-dating.device';
 
-/** Tells this installation apart from the member's other devices. */
-export const deviceId: Promise<string> = AsyncStorage.getItem(KEY).then(async (kept) => {
+async function keptId(): Promise<string> {
+  const kept = await AsyncStorage.getItem(KEY);
   if (kept) return kept;
   const id = randomUUID();
   await AsyncStorage.setItem(KEY, id);
   return id;
-});
+}
+
+/** Tells this installation apart from the member's other devices. If storage fails, it lasts for this run. */
+export const deviceId: Promise<string> = keptId().catch(() => randomUUID());

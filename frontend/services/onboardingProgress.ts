@@ -8,7 +8,7 @@ export const onboardingStep = createSignal<string | null | undefined>(undefined)
 
 export async function restoreOnboarding(): Promise<void> {
   onboardingStep.set(undefined);
-  onboardingStep.set(await accountStorage.get<string>(KEPT).catch(() => null));
+  onboardingStep.set(await accountStorage.get<string>(KEPT));
 }
 
 export function setOnboardingStep(step: string | null): void {

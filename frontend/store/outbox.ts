@@ -17,17 +17,7 @@ export type UnsentMessage = UnsentContent & {
 const slice = createSlice({
   name: 'outbox',
   initialState: [] as UnsentMessage[],
-  reducers: {
-    restored: (outbox, { payload }: PayloadAction<UnsentMessage[]>) => [
-      ...payload.filter((kept) => !outbox.some(({ clientId }) => clientId === kept.clientId)),
-      ...outbox,
-    ],
-    queued: (outbox, { payload }: PayloadAction<UnsentMessage>) => [...outbox, payload],
-    changed: (outbox, { payload }: PayloadAction<UnsentMessage>) =>
-      outbox.map((message) => (message.clientId === payload.clientId ? payload : message)),
-    removed: (outbox, { payload }: PayloadAction<string>) =>
-      outbox.filter(({ clientId }) => clientId !== payload),
-  },
+  reducers: { outboxChanged: (_outbox, { payload }: PayloadAction<UnsentMessage[]>) => payload },
 });
 
 declare module '.' {
@@ -35,5 +25,5 @@ declare module '.' {
   interface Slices extends WithSlice<typeof slice> {}
 }
 
-export const outboxActions = slice.actions;
+export const { outboxChanged } = slice.actions;
 export const selectOutbox = slice.injectInto(rootReducer).selectSlice;

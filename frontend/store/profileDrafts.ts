@@ -25,7 +25,7 @@ const slice = createSlice({
   initialState: { drafts: null } as { drafts: Drafts | null },
   reducers: {
     draftsRestored(state, { payload }: PayloadAction<Drafts>) {
-      state.drafts ??= payload;
+      state.drafts = { ...payload, ...state.drafts };
     },
     draftChanged(state, { payload }: PayloadAction<{ section: SectionName; draft: Draft | undefined }>) {
       if (state.drafts) state.drafts[payload.section] = payload.draft;

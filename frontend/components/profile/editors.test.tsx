@@ -2,8 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MeScreen } from '../../screens/me/MeScreen';
 import { ApiFailure, NO_ANSWER } from '../../services/ApiFailure';
 import { setMe } from '../../services/me';
-import { signedOut, store } from '../../store';
+import { store } from '../../store';
 import { memberWith, open, press, type, watchSaves } from '../../test/editors';
+import { restartSession } from '../../test/storage';
 import { HobbiesStep } from './HobbiesStep';
 import { PromptsStep } from './PromptsStep';
 import { WhatMattersStep } from './WhatMattersStep';
@@ -105,7 +106,7 @@ describe('what matters', () => {
     expect(onDone).not.toHaveBeenCalled();
 
     screen.unmount();
-    store.dispatch(signedOut());
+    restartSession();
     await open(step);
     await expectContinueToSend({ whatMatters: 'Time together' });
     expect(store.getState().profileDrafts.drafts.whatMatters).toBeUndefined();

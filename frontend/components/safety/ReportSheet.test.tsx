@@ -5,6 +5,7 @@ import { online } from '../../services/connectivity';
 import { http } from '../../services/http';
 import { sessionToken } from '../../services/sessionToken';
 import { readyMember, renderScreen } from '../../test/renderScreen';
+import { breakStorage } from '../../test/storage';
 import { SignOutDialog } from '../signIn/SignOutDialog';
 import { ReportSheet } from './ReportSheet';
 import { SafetyLayer } from './SafetyLayer';
@@ -54,7 +55,7 @@ test('offline, the member moves on at once, and the same report goes when the se
   const sent = post.mock.calls.map(([, report]) => report);
   expect(sent.at(-1)).toMatchObject({ ...target, reason: 'scam', note: 'He asked for money', block: false });
   expect(new Set(sent.map(({ clientId }) => clientId)).size).toBe(1);
-  await waitFor(async () => expect(await accountStorage.get('reports')).toEqual([]));
+  await waitFor(async () => expect(await accountStorage.idsUnder('reports')).toEqual([]));
 });
 
 test('signing out warns of a report that an earlier run left unsent, until it has gone', async () => {
@@ -82,15 +83,13 @@ test('a refused report shows the cause and the note until the member discards it
   await submit();
   await screen.findByText("This date isn't available.");
   expect(screen.getByText('Your note: He asked for money')).toBeTruthy();
-  expect(await accountStorage.get('reports')).toHaveLength(1);
+  expect(await accountStorage.idsUnder('reports')).toHaveLength(1);
   fireEvent.press(screen.getByRole('button', { name: 'Discard report' }));
-  await waitFor(async () => expect(await accountStorage.get('reports')).toEqual([]));
+  await waitFor(async () => expect(await accountStorage.idsUnder('reports')).toEqual([]));
 });
 
 test('where it can be neither kept nor sent, the sheet stays open with the note, which outlives the sheet', async () => {
-  jest.spyOn(accountStorage, 'set').mockImplementation(async (name) => {
-    if (name === 'reports') throw new Error('Storage is full');
-  });
+  const mend = breakStorage('setItem');
   post.mockRejectedValue(new ApiFailure(NO_ANSWER));
   const onSubmitted = open();
   await submit();
@@ -104,4 +103,10 @@ test('where it can be neither kept nor sent, the sheet stays open with the note,
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Submit report' })));
   await waitFor(() => expect(onSubmittedLater).toHaveBeenCalledTimes(1));
   expect([note().props.value, screen.queryByRole('radio', { checked: true })]).toEqual(['', null]);
+
+  mend();
+  post.mockClear();
+  act(() => online.set(false));
+  await act(async () => online.set(true));
+  expect(post).not.toHaveBeenCalled();
 });

@@ -9,10 +9,17 @@ import {
   reloadMatch,
   restoreMatches,
 } from '../../services/chat/chatCache';
+import { forgetEndedDrafts } from '../../services/chat/drafts';
 import { startOutbox } from '../../services/chat/outbox';
 import { reloadDiscover } from '../../services/discover/discoverCache';
 import { onSocketChange } from '../../services/socket';
 import { useServerEvent } from '../useServerEvent';
+
+/** Events sent while the socket was down are not replayed. */
+function catchUp(): void {
+  reloadChats();
+  void forgetEndedDrafts();
+}
 
 /** Keeps matches, threads and Discover in step with the server, and sends the outbox. */
 export function useChatUpdates(): void {
@@ -26,13 +33,13 @@ export function useChatUpdates(): void {
   // A date can end in a report or block, which hides the two from each other.
   useServerEvent('date:ended', reloadDiscover);
 
-  // Events sent while the socket was down are not replayed.
-  useEffect(() => onSocketChange((connected) => connected && reloadChats()), []);
+  useEffect(() => onSocketChange((connected) => connected && catchUp()), []);
+  useEffect(() => void forgetEndedDrafts(), []);
   useEffect(() => startOutbox(), []);
   useEffect(() => void restoreMatches(), []);
 
   const firstPage = useInfiniteQuery(matchesQuery).data?.pages[0];
   useEffect(() => {
-    if (firstPage) void keepMatches(firstPage);
+    if (firstPage) keepMatches(firstPage);
   }, [firstPage]);
 }

@@ -5,7 +5,7 @@ import { live } from '../../services/live/liveClient';
 import type { LiveView } from '../../services/live/liveView';
 import { queryClient } from '../../services/queryClient';
 import { useLive } from '../live/useLive';
-import { useServerEvent } from '../useServerEvent';
+import { useNewMatches } from './useNewMatches';
 
 const isFree = ({ state, reporting }: LiveView): boolean =>
   !reporting && (!state || state.phase === 'idle' || state.phase === 'queued');
@@ -38,7 +38,7 @@ export function useMatchToast(openRecorder: (matchId: string) => void): void {
     });
   }
 
-  useServerEvent('match:created', ({ matchId }) => {
+  useNewMatches((matchId) => {
     waiting.current.push(matchId);
     void announce();
   });

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { deviceNotifications } from '../../services/notifications/deviceNotifications';
+import { setStored } from '../../services/storedValues';
 import { useStored } from '../useStored';
 
 export interface NotificationSettings {
@@ -19,21 +20,33 @@ interface NotificationControls {
 
 const DEFAULTS: NotificationSettings = { roomInvites: true, happyHour: false };
 
+const nameOf = (setting: keyof NotificationSettings): string => `notifications.${setting}`;
+
+/** Each has its own key, so that turning one never writes the other. Earlier builds kept them as one value. */
+function useSetting(setting: keyof NotificationSettings): boolean | undefined {
+  const [own] = useStored<boolean>(nameOf(setting));
+  const [whole] = useStored<NotificationSettings>('notifications');
+  if (own === undefined || whole === undefined) return undefined;
+  return own ?? (whole ?? DEFAULTS)[setting];
+}
+
 /** The settings belong to the device, since it raises the notifications itself. */
 export function useNotificationSettings(): NotificationControls {
-  const [stored, store] = useStored<NotificationSettings>('notifications');
+  const [roomInvites, happyHour] = [useSetting('roomInvites'), useSetting('happyHour')];
   const permission = useQuery({
     queryKey: ['notificationPermission'],
     queryFn: deviceNotifications.permission,
   });
-  const settings = stored ?? DEFAULTS;
   return {
-    settings,
-    ready: stored !== undefined,
+    settings: {
+      roomInvites: roomInvites ?? DEFAULTS.roomInvites,
+      happyHour: happyHour ?? DEFAULTS.happyHour,
+    },
+    ready: roomInvites !== undefined && happyHour !== undefined,
     blocked: permission.data === 'denied',
     async turn(name, on) {
       const allowed = !on || (await deviceNotifications.ask());
-      if (allowed) store({ ...settings, [name]: on });
+      if (allowed) setStored(nameOf(name), on);
       void permission.refetch();
       return allowed;
     },

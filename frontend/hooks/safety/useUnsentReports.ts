@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { unsentReports } from '../../services/safety/reportOutbox';
+import { keptReports } from '../../services/safety/reportOutbox';
 
 export function useUnsentReports(): number {
-  return useSyncExternalStore(unsentReports.subscribe, unsentReports.get);
+  return useSyncExternalStore(keptReports.items.subscribe, () => keptReports.items.get().size);
 }

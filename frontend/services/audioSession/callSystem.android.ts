@@ -2,7 +2,7 @@ import { AppState, DeviceEventEmitter, PermissionsAndroid } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import InCallManager from 'react-native-incall-manager';
 import { colors } from '../../theme';
-import { createTurns } from './turns';
+import { createTurns } from '../turns';
 import type { CallSystem } from './types';
 
 /** Android kills an app that stops a foreground service before it has shown its notification. */

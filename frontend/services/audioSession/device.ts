@@ -1,7 +1,7 @@
 import { setAudioModeAsync, type AudioMode } from 'expo-audio';
 import InCallManager from 'react-native-incall-manager';
 import { callSystem } from './callSystem';
-import { createTurns } from './turns';
+import { createTurns } from '../turns';
 import type { AudioDevice } from './types';
 
 const MODES = {

@@ -5,9 +5,13 @@ import { accountStorage } from '../accountStorage';
 import { type ApiFailure, http } from '../http';
 import { pagedList, withoutItems } from '../paging';
 import { queryClient } from '../queryClient';
+import { forgetDraft } from './drafts';
 import { mergeMessages } from './thread';
 
 const KEPT_MATCHES = 'matches';
+
+/** The `dataUpdatedAt` of a list that came from the device and not yet from the server. */
+export const KEPT_AT = 1;
 
 export const matchesQuery = infiniteQueryOptions({
   queryKey: ['chat', 'matches'],
@@ -69,6 +73,7 @@ export function receiveMessage(message: ChatMessage): void {
 
 /** Takes an ended match off the screen and the device. */
 export function forgetMatch(matchId: string): void {
+  forgetDraft(matchId);
   queryClient.setQueryData(matchesQuery.queryKey, (list) => withoutItems(list, ({ id }) => id === matchId));
   void queryClient.resetQueries({ queryKey: threadQuery(matchId).queryKey });
   void queryClient.resetQueries({ queryKey: matchQuery(matchId).queryKey });
@@ -76,8 +81,8 @@ export function forgetMatch(matchId: string): void {
 }
 
 /** The first page of matches stays on the device, so that a chat can be opened after a start with no network. */
-export function keepMatches(firstPage: Page<MatchSummary>): Promise<void> {
-  return accountStorage.set(KEPT_MATCHES, firstPage);
+export function keepMatches(firstPage: Page<MatchSummary>): void {
+  void accountStorage.set(KEPT_MATCHES, firstPage);
 }
 
 export async function restoreMatches(): Promise<void> {
@@ -86,6 +91,6 @@ export async function restoreMatches(): Promise<void> {
   queryClient.setQueryData(
     matchesQuery.queryKey,
     { pages: [kept], pageParams: [undefined] },
-    { updatedAt: 1 },
+    { updatedAt: KEPT_AT },
   );
 }

@@ -1,5 +1,6 @@
-import { signedOut, store } from '../../store';
+import { store } from '../../store';
 import { selectOutbox } from '../../store/outbox';
+import { breakStorage, openTab, restartSession } from '../../test/storage';
 import { accountStorage } from '../accountStorage';
 import { ApiFailure, NO_ANSWER } from '../ApiFailure';
 import { online } from '../connectivity';
@@ -19,12 +20,12 @@ const unsent = () => selectOutbox(store.getState());
 const settle = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 const refusal = (code, status) => new ApiFailure({ code, message: `Because ${code}` }, status);
 let post, stop;
+let sessions = 0;
 const posted = () => post.mock.calls.map(([, body]) => body.text ?? body.audioKey);
 
 beforeEach(() => {
   jest.useFakeTimers();
-  sessionToken.set(`token-${expect.getState().currentTestName}`);
-  store.dispatch(signedOut());
+  sessionToken.set(`token-${++sessions}`);
   online.set(true);
   let uploads = 0;
   uploadMedia.mockImplementation(async () => `key ${++uploads}`);
@@ -37,14 +38,31 @@ beforeEach(() => {
 });
 afterEach(() => stop());
 
+async function restart() {
+  stop();
+  restartSession();
+  stop = startOutbox();
+  await settle();
+}
+
+/** The app in a second tab of the same session, offline until a test says otherwise. */
+async function secondTab() {
+  const tab = openTab(() => ({
+    ...require('./outbox'),
+    ...require('../connectivity'),
+    post: jest.spyOn(require('../http').http, 'post').mockResolvedValue({ data: { matchId: 'ben', seq: 1 } }),
+  }));
+  tab.online.set(false);
+  tab.startOutbox();
+  await settle();
+  return tab;
+}
+
 test('messages written offline outlive a restart and go in order', async () => {
   online.set(false);
   await queueVoice('ben', recording);
   await queueText('ben', 'Second');
-  stop();
-  store.dispatch(signedOut());
-  stop = startOutbox();
-  await settle();
+  await restart();
   expect(posted()).toEqual([]);
 
   online.set(true);
@@ -94,17 +112,76 @@ test('an upload that expired while the message waited is made again', async () =
 });
 
 test('with storage that fails, the sender is told so and each message still goes, once and in order', async () => {
-  const broken = (['get', 'set'] as const).map((use) =>
-    jest.spyOn(accountStorage, use).mockRejectedValue(new Error('Disk full')),
-  );
-  stop();
-  stop = startOutbox();
+  const mend = breakStorage('getAllKeys', 'getItem', 'setItem', 'removeItem');
+  await restart();
   const stored = [await queueVoice('ben', recording), await queueText('ben', 'Second')];
   await settle();
-  broken.forEach((spy) => spy.mockRestore());
+  mend();
 
   expect(stored).toEqual([false, false]);
   expect(posted()).toEqual(['key 1', 'Second']);
   expect(unsent()).toEqual([]);
   expect(await queueText('ben', 'Third')).toBe(true);
+});
+
+test.each(['getItem', 'getAllKeys'])(
+  'messages that could not be read at launch (%s) outlive a new one, and go once they can be read',
+  async (use) => {
+    online.set(false);
+    await queueText('ben', 'Before');
+    const mend = breakStorage(use);
+    await restart();
+    await queueText('ben', 'After');
+    online.set(true);
+    await settle();
+    expect(posted()).toEqual(['After']);
+
+    mend();
+    await settle(5000);
+    expect(posted()).toEqual(['After', 'Before']);
+  },
+);
+
+test("two tabs of one session keep each other's messages, in the order written", async () => {
+  online.set(false);
+  const tab = await secondTab();
+  await queueText('ben', 'One');
+  await settle(1);
+  await tab.queueText('ben', 'Two');
+  await settle(1);
+  await queueText('ben', 'Three');
+  await restart();
+  online.set(true);
+  await settle();
+  expect(posted()).toEqual(['One', 'Two', 'Three']);
+});
+
+test('a message that one tab has sent is not sent again by the other', async () => {
+  online.set(false);
+  await queueText('ben', 'Once');
+  const tab = await secondTab();
+  tab.online.set(true);
+  await settle();
+  expect(tab.post).toHaveBeenCalledTimes(1);
+  online.set(true);
+  await settle();
+  expect([posted(), unsent()]).toEqual([[], []]);
+});
+
+test('an outbox that an earlier build stored as one list goes first, in order and once', async () => {
+  const earlier = ['Z', 'A'].map((text) => ({ clientId: text, matchId: 'ben', type: 'text', text }));
+  online.set(false);
+  await settle();
+  await accountStorage.set('outbox', earlier);
+  const mend = breakStorage('setItem');
+  await restart();
+  expect(unsent()).toEqual(earlier);
+
+  mend();
+  await restart();
+  await queueText('ben', 'New');
+  online.set(true);
+  await settle();
+  await restart();
+  expect(posted()).toEqual(['Z', 'A', 'New']);
 });

@@ -1,35 +1,30 @@
 import type { ChatMessage, MessageRequest } from '@audio-dating/contracts/chat';
 import { randomUUID } from 'expo-crypto';
 import { store } from '../../store';
-import { outboxActions, selectOutbox, type UnsentContent, type UnsentMessage } from '../../store/outbox';
-import { accountStorage } from '../accountStorage';
+import { outboxChanged, type UnsentContent, type UnsentMessage } from '../../store/outbox';
 import { ApiFailure } from '../ApiFailure';
 import { online } from '../connectivity';
 import { http } from '../http';
 import { type LocalFile, localFiles } from '../localFiles';
+import { StoredItems } from '../StoredItems';
 import { uploadMedia } from '../uploads';
 import { receiveMessage } from './chatCache';
 
-const STORED_AS = 'outbox';
 const RETRY_MS = 5000;
 
-const unsent = (): UnsentMessage[] => selectOutbox(store.getState());
+const outbox = new StoredItems<UnsentMessage>('outbox', (all) => all.map((each) => [each.clientId, each]));
+const unsent = (): UnsentMessage[] => [...outbox.items.get().values()];
+const change = (message: UnsentMessage): Promise<void> => outbox.replace(message.clientId, message);
+
+outbox.items.subscribe(() => store.dispatch(outboxChanged(unsent())));
 
 /** The threads whose messages are going out now. */
 const sending = new Set<string>();
-let restoring: Promise<unknown> = Promise.resolve();
 let retry: ReturnType<typeof setTimeout> | undefined;
 
-/** Answers whether the device stored the change. If its storage is full, sending still goes on from memory. */
-async function commit(
-  action: ReturnType<(typeof outboxActions)[keyof typeof outboxActions]>,
-): Promise<boolean> {
-  await restoring;
-  store.dispatch(action);
-  return accountStorage.set(STORED_AS, unsent()).then(
-    () => true,
-    () => false,
-  );
+function retryLater(): void {
+  clearTimeout(retry);
+  retry = setTimeout(sendAll, RETRY_MS);
 }
 
 async function upload(fileId: string): Promise<string> {
@@ -43,7 +38,7 @@ async function requestFor(message: UnsentMessage): Promise<MessageRequest> {
   const { clientId } = message;
   if (message.type === 'text') return { clientId, type: 'text', text: message.text };
   const audioKey = message.audioKey ?? (await upload(message.fileId));
-  await commit(outboxActions.changed({ ...message, audioKey }));
+  await change({ ...message, audioKey });
   return { clientId, type: 'voice', audioKey };
 }
 
@@ -64,38 +59,42 @@ async function deliver(message: UnsentMessage): Promise<void> {
     if (!isRefusal(error)) throw error;
     // The server erases an upload that waited too long, and the file is still here.
     const expired = error.code === 'upload_missing' && message.type === 'voice' && message.audioKey;
-    await commit(
-      outboxActions.changed(
-        expired ? { ...message, audioKey: undefined } : { ...message, refusal: error.message },
-      ),
-    );
+    await change(expired ? { ...message, audioKey: undefined } : { ...message, refusal: error.message });
   }
+}
+
+/** Another tab may have sent or deleted a message since the outbox was last read. */
+async function nextIn(matchId: string): Promise<UnsentMessage | undefined> {
+  await outbox.refresh();
+  return unsent().find((message) => message.matchId === matchId && !message.refusal);
 }
 
 /** One at a time, so that they arrive in the order in which they were written. */
 async function sendThread(matchId: string): Promise<void> {
   if (sending.has(matchId)) return;
   sending.add(matchId);
-  const next = (): UnsentMessage | undefined =>
-    unsent().find((message) => message.matchId === matchId && !message.refusal);
   try {
-    for (let message = next(); message; message = next()) await deliver(message);
+    for (let message = await nextIn(matchId); message; message = await nextIn(matchId))
+      await deliver(message);
   } catch {
-    clearTimeout(retry);
-    retry = setTimeout(sendAll, RETRY_MS);
+    retryLater();
   } finally {
     sending.delete(matchId);
   }
 }
 
-function sendAll(): void {
+async function sendAll(): Promise<void> {
+  if (!(await outbox.refresh())) retryLater();
   if (online.get()) for (const { matchId } of unsent()) void sendThread(matchId);
 }
 
-/** Answers whether the message would outlive a restart. */
-async function queue(matchId: string, content: UnsentContent): Promise<boolean> {
-  // The server stores a `clientId` once, so a message whose answer was lost can safely go again.
-  return commit(outboxActions.queued({ ...content, matchId, clientId: randomUUID() })).finally(sendAll);
+/** Answers whether the message would outlive a restart. If it would not, it is still sent from memory. */
+function queue(matchId: string, content: UnsentContent): Promise<boolean> {
+  // The server stores a `clientId` once, so a message can safely go again, or from two tabs.
+  const clientId = randomUUID();
+  const stored = outbox.put(clientId, { ...content, matchId, clientId });
+  void sendAll();
+  return stored;
 }
 
 export function queueText(matchId: string, text: string): Promise<boolean> {
@@ -111,23 +110,19 @@ export async function queueVoice(
 }
 
 export async function retryMessage(message: UnsentMessage): Promise<void> {
-  await commit(outboxActions.changed({ ...message, refusal: undefined }));
-  sendAll();
+  await change({ ...message, refusal: undefined });
+  await sendAll();
 }
 
 export async function discardMessage(message: UnsentMessage): Promise<void> {
-  await commit(outboxActions.removed(message.clientId));
+  await outbox.remove(message.clientId);
   if (message.type === 'voice') await localFiles.remove(message.fileId);
 }
 
 /** Takes up the signed-in member's unsent messages, and sends them whenever it can. Returns the way to stop. */
 export function startOutbox(): () => void {
-  restoring = accountStorage
-    .get<UnsentMessage[]>(STORED_AS)
-    .catch(() => null)
-    .then((kept) => store.dispatch(outboxActions.restored(kept ?? [])));
-  void restoring.then(sendAll);
-  const stopWatching = online.subscribe(sendAll);
+  void sendAll();
+  const stopWatching = online.subscribe(() => void sendAll());
   return () => {
     stopWatching();
     clearTimeout(retry);

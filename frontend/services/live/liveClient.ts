@@ -32,19 +32,16 @@ sessionToken.subscribe(() => live.receive(null));
 /** Runs the live client while its screens can be shown, so a microphone is never open without them. */
 export function runLiveClient(): () => void {
   let stopped = false;
-  void accountStorage
-    .get<LiveMemory>(MEMORY)
-    .catch(() => null)
-    .then((memory) => {
-      if (stopped) return;
-      live.start(
-        {
-          show: (view) => store.dispatch(liveViewChanged(view)),
-          remember: (kept) => void accountStorage.set(MEMORY, kept),
-        },
-        memory,
-      );
-    });
+  void accountStorage.get<LiveMemory>(MEMORY).then((memory) => {
+    if (stopped) return;
+    live.start(
+      {
+        show: (view) => store.dispatch(liveViewChanged(view)),
+        remember: (kept) => void accountStorage.set(MEMORY, kept),
+      },
+      memory,
+    );
+  });
   const presence = AppState.addEventListener('change', tellPresence);
   const stopWatchingPage = onPageClosing(() => {
     pageIsClosing = true;

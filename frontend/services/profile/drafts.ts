@@ -7,14 +7,14 @@ import {
   type SectionName,
   selectDrafts,
 } from '../../store/profileDrafts';
-import { accountStorage } from '../accountStorage';
+import { StoredItems } from '../StoredItems';
 
-const KEPT = 'profileDrafts';
+const kept = new StoredItems<Draft, Drafts>('profileDrafts', Object.entries);
 
+/** Storage that cannot be read does not lock the member out of their editors: the next call tries again. */
 export async function restoreDrafts(): Promise<void> {
-  // Storage that cannot be read must not lock the member out of their editors.
-  const kept = await accountStorage.get<Drafts>(KEPT).catch(() => null);
-  store.dispatch(draftsRestored(kept ?? {}));
+  await kept.refresh();
+  store.dispatch(draftsRestored(Object.fromEntries(kept.items.get())));
 }
 
 export function draftOf(section: SectionName): Draft | undefined {
@@ -23,6 +23,8 @@ export function draftOf(section: SectionName): Draft | undefined {
 
 /** Keeps the draft in memory and on the device. Undefined drops it. */
 export function keepDraft(section: SectionName, draft: Draft | undefined): void {
+  // With nothing to drop here, a stored draft is one that the member has not seen.
+  if (!draft && !draftOf(section)) return;
   store.dispatch(draftChanged({ section, draft }));
-  void accountStorage.set(KEPT, selectDrafts(store.getState()));
+  void (draft ? kept.put(section, draft) : kept.remove(section));
 }

@@ -1,49 +1,40 @@
 import type { ReportRequest } from '@audio-dating/contracts/safety';
 import { nanoid } from '@reduxjs/toolkit';
-import { accountStorage } from '../accountStorage';
 import { ApiFailure } from '../ApiFailure';
 import { online } from '../connectivity';
 import { http } from '../http';
 import { beforeSignOut } from '../session';
 import { createSignal } from '../signal';
+import { StoredItems } from '../StoredItems';
+import { createTurns } from '../turns';
 import { refreshWhoIsVisible } from './refreshWhoIsVisible';
 
-const KEPT = 'reports';
 const RETRY_MS = 15_000;
 
+type KeptReport = ReportRequest & { clientId: string };
+
 /** What the member is told about a report that they submitted. `waiting` is kept on the device, to be sent later. */
-export type Receipt = { report: ReportRequest } & (
+export type Receipt = { report: KeptReport } & (
   { state: 'sending' | 'sent' | 'waiting' } | { state: 'refused'; message: string }
 );
 
 export const receipt = createSignal<Receipt | null>(null);
 
-/** How many reports are kept on the device, and would go with it at sign-out. */
-export const unsentReports = createSignal(0);
+/** The reports that are kept on the device, and would go with it at sign-out. */
+export const keptReports = new StoredItems<KeptReport>('reports', (all) =>
+  all.map((report) => [report.clientId, report]),
+);
 
-let lastChange: Promise<unknown> = Promise.resolve();
-let sending: Promise<void> = Promise.resolve();
+const inTurn = createTurns();
 let retry: ReturnType<typeof setTimeout> | undefined;
 
-const kept = async (): Promise<ReportRequest[]> => (await accountStorage.get<ReportRequest[]>(KEPT)) ?? [];
-
-/** Changes take turns, so that none overwrites another. */
-function changeKept(change: (reports: ReportRequest[]) => ReportRequest[]): Promise<void> {
-  const done = lastChange.then(async () => {
-    const reports = change(await kept());
-    await accountStorage.set(KEPT, reports);
-    unsentReports.set(reports.length);
-  });
-  lastChange = done.catch(() => {});
-  return done;
-}
-
-function forget({ clientId }: ReportRequest): Promise<void> {
-  return changeKept((reports) => reports.filter((report) => report.clientId !== clientId));
+function retryLater(): void {
+  clearTimeout(retry);
+  retry = setTimeout(sendKeptReports, RETRY_MS);
 }
 
 /** Updates the receipt on show. One that the member has put away stays away. */
-function updateReceipt(report: ReportRequest, state: 'sent' | 'waiting'): void {
+function updateReceipt(report: KeptReport, state: 'sent' | 'waiting'): void {
   if (receipt.get()?.report.clientId === report.clientId) receipt.set({ report, state });
 }
 
@@ -52,11 +43,11 @@ async function send(report: ReportRequest): Promise<void> {
   refreshWhoIsVisible();
 }
 
-async function sendOne(report: ReportRequest): Promise<void> {
+async function sendOne(report: KeptReport): Promise<void> {
   try {
     await send(report);
     updateReceipt(report, 'sent');
-    await forget(report);
+    await keptReports.remove(report.clientId);
   } catch (error) {
     if (error instanceof ApiFailure && (error.status === 400 || error.status === 404)) {
       // It stays kept until the member has seen this, so that their note is not lost.
@@ -64,26 +55,23 @@ async function sendOne(report: ReportRequest): Promise<void> {
       return;
     }
     updateReceipt(report, 'waiting');
-    clearTimeout(retry);
-    retry = setTimeout(sendKeptReports, RETRY_MS);
+    retryLater();
   }
 }
 
+/** The newest goes first, since the member may be waiting for its receipt. */
 function sendKeptReports(): Promise<void> {
-  sending = sending
-    .then(async () => {
-      for (const report of await kept()) await sendOne(report);
-    })
-    .catch(() => {});
-  return sending;
+  return inTurn(async () => {
+    if (!(await keptReports.refresh())) retryLater();
+    for (const report of [...keptReports.items.get().values()].reverse()) await sendOne(report);
+  });
 }
 
 /** Resolves once the report is safe: kept on the device or, where the device cannot keep it, with the server. */
 export async function submitReport(request: ReportRequest): Promise<void> {
   const report = { ...request, clientId: nanoid() };
-  try {
-    await changeKept((reports) => [report, ...reports]);
-  } catch {
+  if (!(await keptReports.put(report.clientId, report))) {
+    await keptReports.remove(report.clientId);
     await send(report);
     return receipt.set({ report, state: 'sent' });
   }
@@ -94,19 +82,16 @@ export async function submitReport(request: ReportRequest): Promise<void> {
 export function dismissReceipt(): void {
   const shown = receipt.get();
   receipt.set(null);
-  if (shown?.state === 'refused') void forget(shown.report);
+  if (shown?.state === 'refused') void keptReports.remove(shown.report.clientId);
 }
 
 /** Sends what an earlier run left, and again whenever the server is back. Returns the way to stop. */
 export function startReportOutbox(): () => void {
   const stops = [online.subscribe((up) => up && void sendKeptReports()), beforeSignOut(sendKeptReports)];
-  // Counts what an earlier run left.
-  changeKept((reports) => reports).catch(() => {});
   void sendKeptReports();
   return () => {
     stops.forEach((stop) => stop());
     clearTimeout(retry);
     receipt.set(null);
-    unsentReports.set(0);
   };
 }

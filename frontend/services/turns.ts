@@ -1,9 +1,9 @@
 /** Makes a runner that starts each task only when the one before has ended, however it ended. */
-export function createTurns(): (task: () => unknown) => Promise<void> {
+export function createTurns(): <Result>(task: () => Result) => Promise<Awaited<Result>> {
   let last: Promise<unknown> = Promise.resolve();
-  return async (task) => {
+  return async <Result>(task: () => Result): Promise<Awaited<Result>> => {
     const turn = last.then(task);
     last = turn.catch(() => {});
-    await turn;
+    return await turn;
   };
 }

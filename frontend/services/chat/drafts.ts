@@ -1,0 +1,21 @@
+import { accountStorage } from '../accountStorage';
+import { ApiFailure, http } from '../http';
+import { setStored } from '../storedValues';
+
+const KEPT = 'draft';
+
+/** The name under which the text being typed in a chat is stored. */
+export const draftName = (matchId: string): string => `${KEPT}.${matchId}`;
+
+export function forgetDraft(matchId: string): void {
+  setStored(draftName(matchId), null);
+}
+
+/** A match may end while the app is closed or offline, so the server is asked about each draft's match. */
+export async function forgetEndedDrafts(): Promise<void> {
+  for (const matchId of await accountStorage.idsUnder(KEPT).catch(() => [])) {
+    await http.get(`/matches/${matchId}`).catch((error: unknown) => {
+      if (error instanceof ApiFailure && error.status === 404) forgetDraft(matchId);
+    });
+  }
+}

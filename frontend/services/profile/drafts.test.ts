@@ -1,0 +1,51 @@
+import { breakStorage, openTab, restartSession } from '../../test/storage';
+import { accountStorage } from '../accountStorage';
+import { sessionToken } from '../sessionToken';
+import { draftOf, keepDraft, restoreDrafts } from './drafts';
+
+const hobbies = { hobbies: ['Chess'] };
+const whatMatters = { whatMatters: 'Kindness' };
+const both = () => [draftOf('hobbies'), draftOf('whatMatters')];
+
+async function restart() {
+  await new Promise((resolve) => setTimeout(resolve));
+  restartSession();
+  await restoreDrafts();
+}
+
+let sessions = 0;
+beforeEach(async () => {
+  sessionToken.set(`session-${++sessions}`);
+  await restart();
+});
+
+test('a draft that could not be read at launch outlives other edits, and shows once it can be read', async () => {
+  keepDraft('hobbies', hobbies);
+  const mend = breakStorage('getItem');
+  await restart();
+  keepDraft('hobbies', undefined);
+  keepDraft('whatMatters', whatMatters);
+  mend();
+  await restoreDrafts();
+  expect(both()).toEqual([hobbies, whatMatters]);
+  await restart();
+  expect(both()).toEqual([hobbies, whatMatters]);
+});
+
+test("two tabs keep each other's drafts", async () => {
+  const tab = openTab(() => require('./drafts'));
+  await tab.restoreDrafts();
+  keepDraft('hobbies', hobbies);
+  tab.keepDraft('whatMatters', whatMatters);
+  await restart();
+  expect(both()).toEqual([hobbies, whatMatters]);
+});
+
+test('drafts that an earlier build stored as one value open, and stay dropped once dropped', async () => {
+  await accountStorage.set('profileDrafts', { hobbies, whatMatters });
+  await restart();
+  expect(both()).toEqual([hobbies, whatMatters]);
+  keepDraft('hobbies', undefined);
+  await restart();
+  expect(both()).toEqual([undefined, whatMatters]);
+});
