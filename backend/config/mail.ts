@@ -1,5 +1,3 @@
-import { createTransport } from 'nodemailer';
-
 export interface Mail {
   from: string;
   to: string;
@@ -11,6 +9,7 @@ export interface Mail {
 const TIMEOUT_MS = 10_000;
 
 export async function sendMail(smtpUrl: string, { to, ...mail }: Mail): Promise<void> {
+  const { createTransport } = await import('nodemailer');
   const transport = createTransport({
     url: smtpUrl,
     connectionTimeout: TIMEOUT_MS,

@@ -1,5 +1,6 @@
 import { model, Schema } from 'mongoose';
 import { callFields, type CallRecord, type CallSeat, callSeatFields, UNSETTLED } from './callSeat.ts';
+import { lookupBy } from './lookups.ts';
 
 export interface RoomSeat extends CallSeat {
   present: boolean;
@@ -36,3 +37,5 @@ schema.index({ members: 1, active: 1 });
 schema.index({ host: 1, dueAt: 1 }, { partialFilterExpression: UNSETTLED });
 
 export const AudioRoom = model<AudioRoomRecord>('AudioRoom', schema);
+
+export const findRoom = lookupBy(AudioRoom, ['_id']);

@@ -1,6 +1,7 @@
 import type { Decision } from '@audio-dating/contracts/live';
 import { model, Schema } from 'mongoose';
 import { callFields, type CallRecord, type CallSeat, callSeatFields, UNSETTLED } from './callSeat.ts';
+import { lookupBy } from './lookups.ts';
 
 /** `withheld` is a date that has ended while a report sheet is open. `void` never became a date. */
 export type DatePhase = 'connecting' | 'live' | 'withheld' | 'reveal' | 'closed' | 'void';
@@ -66,3 +67,5 @@ schema.index({ members: 1, startedAt: -1 });
 schema.index({ host: 1, dueAt: 1 }, { partialFilterExpression: UNSETTLED });
 
 export const BlindDate = model<BlindDateRecord>('BlindDate', schema);
+
+export const findDate = lookupBy(BlindDate, ['_id']);

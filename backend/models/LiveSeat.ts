@@ -1,5 +1,6 @@
 import type { LiveNotice } from '@audio-dating/contracts/live';
 import { model, Schema } from 'mongoose';
+import { lookupBy } from './lookups.ts';
 
 /** The device that holds a member's live seat. */
 export interface SeatDevice {
@@ -56,3 +57,5 @@ const schema = new Schema<LiveSeatRecord>(
 schema.index({ activity: 1, 'place.sessionId': 1 });
 
 export const LiveSeat = model<LiveSeatRecord>('LiveSeat', schema);
+
+export const findSeat = lookupBy(LiveSeat, ['_id']);

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Ack } from '@audio-dating/contracts/api';
 import type { ClientEvents } from '@audio-dating/contracts/events';
 import { clientEventSchemas } from '@audio-dating/contracts/liveSchemas';
@@ -63,10 +62,10 @@ export class Dispatcher {
   async answer(socket: Socket, connection: Connection, event: unknown, input: unknown): Promise<Ack> {
     if (!isClientEvent(event))
       return { ok: false, error: { code: 'unknown_event', message: 'There is no such event.' } };
-    const answered = new AbortController();
-    const tooSlow = sleep(ANSWER_WITHIN_MS, undefined, { signal: answered.signal }).then(() => {
-      throw TOO_SLOW;
-    });
+    let timer: NodeJS.Timeout | undefined;
+    const tooSlow = new Promise<never>(
+      (_, reject) => (timer = setTimeout(reject, ANSWER_WITHIN_MS, TOO_SLOW)),
+    );
     try {
       const result = await Promise.race([this.run(socket, connection, event, input), tooSlow]);
       return { ok: true, ...result };
@@ -78,7 +77,7 @@ export class Dispatcher {
         error: { ...refusal.toJSON(), ...(refusal.status >= 500 && { code: TOO_SLOW.code }) },
       };
     } finally {
-      answered.abort();
+      clearTimeout(timer);
     }
   }
 

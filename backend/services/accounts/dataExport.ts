@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { ZipArchive } from 'archiver';
+import type { ZipArchive } from 'archiver';
 import { BlindDate } from '../../models/BlindDate.ts';
 import { Profile } from '../../models/Profile.ts';
 import { User } from '../../models/User.ts';
@@ -65,6 +65,7 @@ async function fill(zip: ZipArchive, records: Record<string, unknown>, files: Ow
 /** "Download my data": a zip of readable JSON and the member's own media, made as it is read. */
 export async function exportData(ctx: Context, userId: string): Promise<Readable> {
   const [records, files] = await Promise.all([gatherRecords(userId), ownFiles(ctx, userId)]);
+  const { ZipArchive } = await import('archiver');
   const zip = new ZipArchive();
   fill(zip, records, files).catch((error: Error) => zip.destroy(error));
   return zip;

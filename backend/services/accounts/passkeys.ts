@@ -1,15 +1,10 @@
 import type { PasskeyEntry } from '@audio-dating/contracts/account';
-import {
-  type AuthenticationResponseJSON,
-  generateAuthenticationOptions,
-  generateRegistrationOptions,
-  type PublicKeyCredentialCreationOptionsJSON,
-  type PublicKeyCredentialRequestOptionsJSON,
-  type RegistrationResponseJSON,
-  verifyAuthenticationResponse,
-  verifyRegistrationResponse,
+import type {
+  AuthenticationResponseJSON,
+  PublicKeyCredentialCreationOptionsJSON,
+  PublicKeyCredentialRequestOptionsJSON,
+  RegistrationResponseJSON,
 } from '@simplewebauthn/server';
-import { decodeClientDataJSON, isoBase64URL, isoUint8Array } from '@simplewebauthn/server/helpers';
 import { isDuplicateKey } from '../../models/fields.ts';
 import { Passkey, type PasskeyRecord } from '../../models/Passkey.ts';
 import { PasskeyChallenge } from '../../models/PasskeyChallenge.ts';
@@ -20,6 +15,9 @@ import { allowedOrigins, relyingPartyId } from './relyingParty.ts';
 
 const CHALLENGE_MS = 300_000;
 const MAX_PASSKEYS = 10;
+
+/** Loaded on first use, since it would add a seventh to the time that the server takes to start. */
+const webAuthn = () => import('@simplewebauthn/server');
 
 interface Expectations {
   expectedChallenge: string;
@@ -48,7 +46,7 @@ async function storeChallenge(ctx: Context, challenge: string, userId: string | 
 /** Uses up the challenge that the device signed, so that its answer cannot be sent twice. */
 async function takeChallenge(ctx: Context, clientData: string, userId: string | null): Promise<Expectations> {
   const { challenge, origin } = await orRefuse(() => {
-    const data = decodeClientDataJSON(clientData);
+    const data = JSON.parse(Buffer.from(clientData, 'base64url').toString()) as Record<string, unknown>;
     return { challenge: String(data.challenge), origin: String(data.origin) };
   });
   const unexpired = { _id: challenge, userId, expiresAt: { $gt: ctx.clock.now() } };
@@ -79,10 +77,11 @@ export async function beginAddingPasskey(
   await requireRoom(userId);
   const user = await User.findById(userId).orFail().lean();
   const existing = await Passkey.find({ userId }).lean();
+  const { generateRegistrationOptions } = await webAuthn();
   const options = await generateRegistrationOptions({
     rpName: 'Audio Dating',
     rpID: relyingPartyId(ctx.settings),
-    userID: isoUint8Array.fromUTF8String(userId),
+    userID: Buffer.from(userId),
     userName: user.authId,
     userDisplayName: user.authId,
     excludeCredentials: existing.map(({ credentialId }) => ({ id: credentialId })),
@@ -99,6 +98,7 @@ export async function addPasskey(
   response: RegistrationResponseJSON,
 ): Promise<PasskeyEntry> {
   const expectations = await takeChallenge(ctx, response.response.clientDataJSON, userId);
+  const { verifyRegistrationResponse } = await webAuthn();
   const result = await orRefuse(() => verifyRegistrationResponse({ response, ...expectations }));
   if (!result.verified) throw notAccepted();
   await requireRoom(userId);
@@ -107,7 +107,7 @@ export async function addPasskey(
   const passkey = await Passkey.create({
     userId,
     credentialId: id,
-    publicKey: isoBase64URL.fromBuffer(publicKey),
+    publicKey: Buffer.from(publicKey).toString('base64url'),
     counter,
     createdAt: ctx.clock.now(),
   }).catch((error: unknown) => {
@@ -118,6 +118,7 @@ export async function addPasskey(
 
 /** The device offers its own passkeys, so the server is told no address and reveals none. */
 export async function beginPasskeySignIn(ctx: Context): Promise<PublicKeyCredentialRequestOptionsJSON> {
+  const { generateAuthenticationOptions } = await webAuthn();
   const options = await generateAuthenticationOptions({
     rpID: relyingPartyId(ctx.settings),
     userVerification: 'required',
@@ -139,9 +140,10 @@ export async function checkPasskey(ctx: Context, response: AuthenticationRespons
   }
   const credential = {
     id: passkey.credentialId,
-    publicKey: isoBase64URL.toBuffer(passkey.publicKey),
+    publicKey: Buffer.from(passkey.publicKey, 'base64url'),
     counter: passkey.counter,
   };
+  const { verifyAuthenticationResponse } = await webAuthn();
   const result = await orRefuse(() =>
     verifyAuthenticationResponse({ response, credential, ...expectations }),
   );

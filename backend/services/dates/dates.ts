@@ -1,4 +1,4 @@
-import { BlindDate, type BlindDateRecord } from '../../models/BlindDate.ts';
+import { BlindDate, type BlindDateRecord, findDate } from '../../models/BlindDate.ts';
 import { createMatch } from '../chat/matches.ts';
 import { newPlace } from '../happyHour/places.ts';
 import { partnerOf, seatOf } from '../live/callRules.ts';
@@ -50,6 +50,7 @@ export async function settleDate(live: LiveContext, date: BlindDateRecord): Prom
 export const dates = new Calls<BlindDateRecord, DateCommand>({
   name: 'date',
   model: BlindDate,
+  find: findDate,
   apply: ({ settings }, date, command, now) =>
     applyToDate(date, command, { now, revealSeconds: settings.revealSeconds }),
   audio: (date, now) => ({

@@ -34,7 +34,10 @@ export class GenderIndex {
   ) {
     this.words = (entries.length + 31) >>> 5;
     this.free = this.nobody().fill(-1);
-    this.seeking = Object.fromEntries(GENDERS.map((gender) => [gender, this.nobody()])) as Record<Gender, Bits>;
+    this.seeking = Object.fromEntries(GENDERS.map((gender) => [gender, this.nobody()])) as Record<
+      Gender,
+      Bits
+    >;
     this.ageAtLeast = this.byYears('age', oldest, 'atLeast');
     this.ageAtMost = this.byYears('age', oldest, 'atMost');
     this.minimumAtMost = this.byYears('ageMin', oldest, 'atMost');

@@ -1,3 +1,4 @@
+import { lookupBy } from '../../models/lookups.ts';
 import { Profile } from '../../models/Profile.ts';
 import { dates } from '../dates/dates.ts';
 import type { Connection, LiveContext } from '../live/liveContext.ts';
@@ -6,8 +7,10 @@ import { changeSeat, dateOfSeat, deviceOf, readSeat } from '../live/seats.ts';
 import { Refusal } from '../refusal.ts';
 import { newPlace } from './places.ts';
 
+const findListed = lookupBy(Profile, ['_id'], { where: { listed: true }, select: [] });
+
 async function requireListed(userId: string): Promise<void> {
-  if (await Profile.exists({ _id: userId, listed: true })) return;
+  if (await findListed({ _id: userId })) return;
   throw new Refusal(
     403,
     'incomplete_profile',

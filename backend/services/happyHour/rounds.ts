@@ -3,7 +3,7 @@ import { QUEUE } from '@audio-dating/contracts/limits';
 import { fitEachOther } from '@audio-dating/contracts/preferences';
 import { HappyHourSession, type HappyHourSessionRecord } from '../../models/HappyHourSession.ts';
 import { LiveSeat, type LiveSeatRecord } from '../../models/LiveSeat.ts';
-import { startDate } from '../dates/startDate.ts';
+import { type SeatPair, startDates } from '../dates/startDates.ts';
 import { isDue, secondsAfter } from '../live/callRules.ts';
 import { refresh } from '../live/calls.ts';
 import type { LiveContext } from '../live/liveContext.ts';
@@ -13,8 +13,6 @@ import { choosePairs, type Pair } from './choosePairs.ts';
 import { ENDLESS_SESSION_SEC } from './places.ts';
 import { awaitingReveal, barredAmong, loadCandidates } from './pool.ts';
 import { isOpen, takeVacantLease } from './sessions.ts';
-
-type SeatPair = [LiveSeatRecord, LiveSeatRecord];
 
 /** How many writes a round has under way at once, so that it leaves the database free for a Leave. */
 const BATCH = 25;
@@ -70,7 +68,7 @@ async function commitPairs(live: LiveContext, sessionId: string, pairs: SeatPair
     const [one, other] = pair.map(({ _id }) => live.switchboard.hasOpenLine(_id) && candidates.get(_id));
     return one && other && fitEachOther(one, other);
   });
-  await Promise.all(eligible.map((pair) => startDate(live, sessionId, pair)));
+  if (eligible.length > 0) await startDates(live, sessionId, eligible);
 }
 
 async function pairWaiting(live: LiveContext, sessionId: string, waiting: LiveSeatRecord[]): Promise<void> {

@@ -1,5 +1,6 @@
 import type { HappyHourSchedule } from '@audio-dating/contracts/live';
 import { DateTime, IANAZone } from 'luxon';
+import { lookupBy } from '../../models/lookups.ts';
 import { Schedule } from '../../models/Schedule.ts';
 import type { Context } from '../context.ts';
 import { Refusal } from '../refusal.ts';
@@ -35,9 +36,11 @@ export async function listSchedules(): Promise<HappyHourSchedule[]> {
   return [stored.find(isDefault) ?? DEFAULT, ...stored.filter((schedule) => !isDefault(schedule))];
 }
 
+const findSchedule = lookupBy(Schedule, ['region']);
+
 export async function scheduleFor(region: string): Promise<HappyHourSchedule> {
-  const stored = await Schedule.find({ region: { $in: [region, DEFAULT.region] } }).lean();
-  return stored.find((schedule) => schedule.region === region) ?? stored[0] ?? DEFAULT;
+  const [own, usual] = await Promise.all([findSchedule({ region }), findSchedule(DEFAULT)]);
+  return own ?? usual ?? DEFAULT;
 }
 
 /** One spelling for each time zone, whatever its letter case or former name. */

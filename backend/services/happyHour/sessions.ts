@@ -1,6 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { HappyHour } from '@audio-dating/contracts/live';
 import { LRUCache } from 'lru-cache';
 import { HappyHourSession, type HappyHourSessionRecord } from '../../models/HappyHourSession.ts';
+import { lookupBy, sharedLookup } from '../../models/lookups.ts';
 import { Profile } from '../../models/Profile.ts';
 import type { Context } from '../context.ts';
 import type { LiveContext } from '../live/liveContext.ts';
@@ -10,8 +12,20 @@ const ALWAYS: Window = { startsAt: new Date(0), endsAt: null };
 
 const regions = new LRUCache<string, string>({ max: 1000, memoMethod: (zone) => regionOfZone(zone) });
 
+const findZone = lookupBy(Profile, ['_id'], { select: ['timeZone'] });
+
+const findSessions = sharedLookup(
+  (keys: readonly Pick<HappyHourSessionRecord, 'region' | 'startsAt'>[]) =>
+    HappyHourSession.find({
+      region: { $in: keys.map(({ region }) => region) },
+      startsAt: { $in: keys.map(({ startsAt }) => startsAt) },
+    }).lean(),
+  (session, { region, startsAt }) =>
+    session.region === region && isDeepStrictEqual(session.startsAt, startsAt),
+);
+
 async function regionOf(ctx: Context, userId: string): Promise<string> {
-  const zone = ctx.settings.sharedRegion ?? (await Profile.findById(userId, 'timeZone').lean())?.timeZone;
+  const zone = ctx.settings.sharedRegion ?? (await findZone({ _id: userId }))?.timeZone;
   return regions.memo(zone ?? 'UTC');
 }
 
@@ -42,6 +56,8 @@ export async function openSessionFor(
   const region = await regionOf(live, userId);
   const { startsAt, endsAt } = await windowFor(live, region);
   if (live.clock.now() < startsAt) return null;
+  const [known] = await findSessions({ region, startsAt });
+  if (known && isDeepStrictEqual(known.endsAt, endsAt)) return known;
   return HappyHourSession.findOneAndUpdate(
     { region, startsAt },
     { endsAt, $setOnInsert: { host: live.cluster.id } },

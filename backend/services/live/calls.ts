@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Model } from 'mongoose';
 import { type CallRecord, UNSETTLED } from '../../models/callSeat.ts';
+import { collectionOf } from '../../models/versioned.ts';
 import { notFound } from '../refusal.ts';
 import { secondsAfter, type UpkeepCommand } from './callRules.ts';
 import type { LiveContext } from './liveContext.ts';
@@ -10,6 +11,7 @@ import type { CallPlan } from './switchboard.ts';
 export interface CallKind<Call extends CallRecord, Command> {
   name: string;
   model: Model<Call>;
+  find(key: { _id: string }): Promise<Call | null>;
   apply(live: LiveContext, call: Call, command: Command | UpkeepCommand, now: Date): Call;
   audio(call: Call, now: Date): Omit<CallPlan, 'id' | 'version'>;
   /** Tells the members of a change. It runs once, on the server that committed it. */
@@ -85,14 +87,17 @@ export class Calls<Call extends CallRecord, Command> {
     command: Command | UpkeepCommand,
     now: Date,
   ): Promise<[Call, Call]> {
-    const { model, name } = this.kind;
+    const { model, name, find } = this.kind;
     for (;;) {
-      const before = await model.findById(id).lean<Call>();
+      const before = await find({ _id: id });
       if (!before) throw notFound(name);
       const changed = this.kind.apply(live, before, command, now);
       if (isDeepStrictEqual(before, changed)) return [before, before];
       const call = { ...changed, version: before.version + 1 };
-      const { matchedCount } = await model.replaceOne({ _id: id, version: before.version }, call);
+      const { matchedCount } = await collectionOf(model).replaceOne(
+        { _id: id, version: before.version },
+        call,
+      );
       if (matchedCount === 1) return [before, call];
     }
   }

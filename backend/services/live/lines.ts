@@ -1,23 +1,25 @@
-import { AudioRoom } from '../../models/AudioRoom.ts';
-import { BlindDate } from '../../models/BlindDate.ts';
+import { findRoom } from '../../models/AudioRoom.ts';
+import { findDate } from '../../models/BlindDate.ts';
 import { HappyHourSession } from '../../models/HappyHourSession.ts';
 import type { LiveSeatRecord } from '../../models/LiveSeat.ts';
+import { lookupBy } from '../../models/lookups.ts';
 import { openSessionFor } from '../happyHour/sessions.ts';
 import type { Connection, LiveContext } from './liveContext.ts';
 import { holdSeat } from './presence.ts';
-import { readSeat } from './seats.ts';
+
+const findSession = lookupBy(HappyHourSession, ['_id']);
 
 /** The server that carries the member's call, or pairs their queue. Both lines of a call are on one server. */
-export async function hostOf(seat: LiveSeatRecord): Promise<string | undefined> {
-  switch (seat.activity) {
+export async function hostOf({ activity, place, callId }: LiveSeatRecord): Promise<string | undefined> {
+  switch (activity) {
     case 'idle':
       return undefined;
     case 'waiting':
-      return (await HappyHourSession.findById(seat.place?.sessionId, 'host').lean())?.host;
+      return (await findSession({ _id: place!.sessionId }))?.host;
     case 'paired':
-      return (await BlindDate.findById(seat.callId, 'host').lean())?.host;
+      return (await findDate({ _id: callId! }))?.host;
     case 'inRoom':
-      return (await AudioRoom.findById(seat.callId, 'host').lean())?.host;
+      return (await findRoom({ _id: callId! }))?.host;
   }
 }
 
@@ -34,8 +36,8 @@ export async function dialLine(
   offer: string,
 ): Promise<{ lineId: string; sdp: string }> {
   const { userId } = connection;
-  const host = (await hostOf(await readSeat(userId))) ?? (await likelyHost(live, userId));
   // The seat moves first, or the other device would see its line go and dial to take it back.
-  await holdSeat(live, connection, 'take');
+  const seat = await holdSeat(live, connection, 'take');
+  const host = (await hostOf(seat)) ?? (await likelyHost(live, userId));
   return live.cluster.call(host, 'dial', userId, offer);
 }

@@ -1,7 +1,8 @@
 import type { LivePhase, LiveState, RoomInvite } from '@audio-dating/contracts/live';
-import { AudioRoom } from '../../models/AudioRoom.ts';
+import { AudioRoom, findRoom } from '../../models/AudioRoom.ts';
 import type { BlindDateRecord } from '../../models/BlindDate.ts';
 import type { LiveSeatRecord } from '../../models/LiveSeat.ts';
+import { sharedLookup } from '../../models/lookups.ts';
 import { Match } from '../../models/Match.ts';
 import { settleDate } from '../dates/dates.ts';
 import { showsProfile, viewOfDate } from '../dates/dateView.ts';
@@ -24,7 +25,7 @@ async function datePhase(live: LiveContext, date: BlindDateRecord, userId: strin
 }
 
 async function roomPhase(live: LiveContext, { _id: userId, callId }: LiveSeatRecord): Promise<LivePhase> {
-  const room = await AudioRoom.findById(callId).lean();
+  const room = await findRoom({ _id: callId! });
   const partner = room && seatOf(room, userId).present && (await roomPartnerFor(live, room, userId));
   if (!partner) return { phase: 'idle', notice: 'roomEnded' };
   const other = seatOf(room, partner.userId);
@@ -45,9 +46,14 @@ function queuePhase({ activity, place, notice, nobodyFits }: LiveSeatRecord): Li
   return { phase: 'queued', joinedAt: place.joinedAt.toISOString(), notice, nobodyFits, cooldownUntil };
 }
 
+const roomsInviting = sharedLookup(
+  (userIds: readonly string[]) => AudioRoom.find({ members: { $in: userIds }, active: true }).lean(),
+  (room, userId) => room.invited === userId,
+);
+
 async function pendingInvite(live: LiveContext, userId: string): Promise<RoomInvite | null> {
-  const room = await AudioRoom.findOne({ members: userId, active: true, invited: userId }).lean();
-  return room && inviteTo(live, room);
+  const [room] = await roomsInviting(userId);
+  return room ? inviteTo(live, room) : null;
 }
 
 async function lineIdOf(live: LiveContext, userId: string, host = live.cluster.id): Promise<string | null> {

@@ -22,9 +22,14 @@ function recordDevice(live: LiveContext, connection: Connection, claim: Claim): 
 }
 
 /** A device has connected or dialled, so its member is back in their call. */
-export async function holdSeat(live: LiveContext, connection: Connection, claim: Claim): Promise<void> {
+export async function holdSeat(
+  live: LiveContext,
+  connection: Connection,
+  claim: Claim,
+): Promise<LiveSeatRecord> {
   const seat = await recordDevice(live, connection, claim);
   if (isHeldBy(seat, connection)) await tellCall(live, seat, { type: 'back', userId: connection.userId });
+  return seat;
 }
 
 /** This is no sign of being back: a page that is closing also goes to the background. */

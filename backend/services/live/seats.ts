@@ -1,16 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
-import { BlindDate, type BlindDateRecord } from '../../models/BlindDate.ts';
+import { type BlindDateRecord, findDate } from '../../models/BlindDate.ts';
 import { isDuplicateKey } from '../../models/fields.ts';
-import { LiveSeat, type LiveSeatRecord, type SeatDevice } from '../../models/LiveSeat.ts';
+import { findSeat, LiveSeat, type LiveSeatRecord, type SeatDevice } from '../../models/LiveSeat.ts';
+import { collectionOf } from '../../models/versioned.ts';
 import type { Connection, LiveContext } from './liveContext.ts';
 import { newSeat } from './seatRules.ts';
 
 export async function readSeat(userId: string): Promise<LiveSeatRecord> {
-  return (await LiveSeat.findById(userId).lean()) ?? newSeat(userId);
+  return (await findSeat({ _id: userId })) ?? newSeat(userId);
 }
 
-export async function dateOfSeat(seat: LiveSeatRecord): Promise<BlindDateRecord | null> {
-  return seat.activity === 'paired' ? BlindDate.findById(seat.callId).lean() : null;
+export async function dateOfSeat({ activity, callId }: LiveSeatRecord): Promise<BlindDateRecord | null> {
+  return activity === 'paired' && callId ? findDate({ _id: callId }) : null;
 }
 
 /** Applies `change` by a conditional update, trying again on the newer seat if another write came first. */
@@ -24,7 +25,9 @@ export async function changeSeat(
     if (isDeepStrictEqual(before, changed)) return before;
     const seat = { ...changed, version: before.version + 1 };
     try {
-      await LiveSeat.replaceOne({ _id: userId, version: before.version }, seat, { upsert: true });
+      await collectionOf(LiveSeat).replaceOne({ _id: userId, version: before.version }, seat, {
+        upsert: true,
+      });
       return seat;
     } catch (error) {
       if (!isDuplicateKey(error)) throw error;

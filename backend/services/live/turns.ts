@@ -35,14 +35,15 @@ export async function insist(stopped: AbortSignal, task: () => Promise<unknown>)
   }
 }
 
-/** Runs `task` again and again, `pauseMs` apart, until `stopped`. A run of failures is logged once. */
+/** Runs `task` every `everyMs`, or as soon as the last run ends, until `stopped`. A run of failures is logged once. */
 export async function repeat(
   { log, stopped }: { log: Logger; stopped: AbortSignal },
-  pauseMs: number,
+  everyMs: number,
   task: () => Promise<void>,
 ): Promise<void> {
   let failing = false;
   while (!stopped.aborted) {
+    const next = sleep(everyMs, undefined, { signal: stopped }).catch(() => undefined);
     try {
       await task();
       failing = false;
@@ -50,6 +51,6 @@ export async function repeat(
       if (!failing && !stopped.aborted) log.error({ err }, 'Live upkeep failed and will be tried again');
       failing = true;
     }
-    await sleep(pauseMs, undefined, { signal: stopped }).catch(() => undefined);
+    await next;
   }
 }

@@ -4,6 +4,7 @@ import { BlindDate } from '../../models/BlindDate.ts';
 import { Block } from '../../models/Block.ts';
 import { orderedPair } from '../../models/fields.ts';
 import { Like } from '../../models/Like.ts';
+import { lookupBy } from '../../models/lookups.ts';
 import { Match } from '../../models/Match.ts';
 import { Profile, type ProfileRecord } from '../../models/Profile.ts';
 import { Report } from '../../models/Report.ts';
@@ -21,23 +22,25 @@ export function preferencesOf(
   return { gender, age: ageAt(birthDate, now), seeking, ageMin, ageMax };
 }
 
+const findBlock = lookupBy(Block, ['blockerId', 'blockedId'], { where: { liftedAt: null }, select: [] });
+const findDateReport = lookupBy(Report, ['reporterId', 'reportedId'], {
+  where: { dateId: { $ne: null } },
+  select: [],
+});
+const findActive = lookupBy(User, ['_id'], { where: { status: 'active' }, select: ['verified'] });
+const findReveal = lookupBy(BlindDate, ['userA', 'userB'], {
+  where: { phase: 'reveal' },
+  select: ['decideBy'],
+});
+const findMatch = lookupBy(Match, ['userA', 'userB'], { select: ['unmatchedAt'] });
+
 /** A block in force or a report from their date, in either direction. */
 export async function keptApart(one: string, other: string): Promise<boolean> {
   const found = await Promise.all([
-    Block.exists({
-      $or: [
-        { blockerId: one, blockedId: other },
-        { blockerId: other, blockedId: one },
-      ],
-      liftedAt: null,
-    }),
-    Report.exists({
-      $or: [
-        { reporterId: one, reportedId: other },
-        { reporterId: other, reportedId: one },
-      ],
-      dateId: { $ne: null },
-    }),
+    findBlock({ blockerId: one, blockedId: other }),
+    findBlock({ blockerId: other, blockedId: one }),
+    findDateReport({ reporterId: one, reportedId: other }),
+    findDateReport({ reporterId: other, reportedId: one }),
   ]);
   return found.some(Boolean);
 }
@@ -70,17 +73,15 @@ export async function canSee(ctx: Context, viewerId: string, subjectId: string):
   if (viewerId === subjectId) return true;
   const now = ctx.clock.now();
   const pair = orderedPair(viewerId, subjectId);
-  const [active, apart, reveal, match] = await Promise.all([
-    User.find({ _id: { $in: [viewerId, subjectId] }, status: 'active' })
-      .select('verified')
-      .lean(),
+  const [viewer, subject, apart, reveal, match] = await Promise.all([
+    findActive({ _id: viewerId }),
+    findActive({ _id: subjectId }),
     keptApart(viewerId, subjectId),
-    BlindDate.exists({ ...pair, phase: 'reveal', decideBy: { $gt: now } }),
-    Match.findOne(pair).select('unmatchedAt').lean(),
+    findReveal(pair),
+    findMatch(pair),
   ]);
-  if (active.length < 2 || apart) return false;
-  if (reveal) return true;
+  if (!viewer || !subject || apart) return false;
+  if (reveal?.decideBy && reveal.decideBy > now) return true;
   if (match) return !match.unmatchedAt;
-  const mayBrowse = active.some((user) => user._id === viewerId && user.verified);
-  return mayBrowse && showsInDiscover(viewerId, subjectId, now);
+  return viewer.verified && showsInDiscover(viewerId, subjectId, now);
 }

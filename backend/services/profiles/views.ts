@@ -1,5 +1,6 @@
 import { ageAt } from '@audio-dating/contracts/age';
 import type { OwnProfile, ProfileContent, PublicProfile } from '@audio-dating/contracts/profile';
+import { lookupBy } from '../../models/lookups.ts';
 import { Profile, type ProfileRecord } from '../../models/Profile.ts';
 import type { Context } from '../context.ts';
 import { canSee } from './access.ts';
@@ -33,6 +34,8 @@ export function toPublicProfile(profile: ProfileRecord, viewerHobbyKeys: string[
   };
 }
 
+const findProfile = lookupBy(Profile, ['_id']);
+
 /** The subject's profile, or null unless `canSee`. */
 export async function profileFor(
   ctx: Context,
@@ -41,8 +44,8 @@ export async function profileFor(
 ): Promise<PublicProfile | null> {
   const [allowed, subject, viewer] = await Promise.all([
     canSee(ctx, viewerId, subjectId),
-    Profile.findById(subjectId).lean(),
-    Profile.findById(viewerId).select('hobbyKeys').lean(),
+    findProfile({ _id: subjectId }),
+    findProfile({ _id: viewerId }),
   ]);
   if (!allowed || !subject?.firstName || !subject.birthDate || !subject.gender || !subject.city) return null;
   // A member's preview of themselves highlights nothing, since that depends on who is looking.

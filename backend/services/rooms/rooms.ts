@@ -1,5 +1,5 @@
 import type { RoomInvite, RoomPartner } from '@audio-dating/contracts/live';
-import { AudioRoom, type AudioRoomRecord } from '../../models/AudioRoom.ts';
+import { AudioRoom, type AudioRoomRecord, findRoom } from '../../models/AudioRoom.ts';
 import type { Context } from '../context.ts';
 import { partnerOf, seatOf } from '../live/callRules.ts';
 import { Calls } from '../live/calls.ts';
@@ -26,6 +26,7 @@ export async function inviteTo(ctx: Context, room: AudioRoomRecord): Promise<Roo
 export const rooms = new Calls<AudioRoomRecord, RoomCommand>({
   name: 'audio room',
   model: AudioRoom,
+  find: findRoom,
   apply: (_live, room, command, now) => applyToRoom(room, command, now),
   audio: (room) => ({
     kind: 'room',
@@ -39,7 +40,7 @@ export const rooms = new Calls<AudioRoomRecord, RoomCommand>({
         changeSeat(userId, async (seat) => {
           if (seat.callId !== room._id) return seat;
           // The member may have come back since `room` was read.
-          const latest = await AudioRoom.findById(room._id).lean();
+          const latest = await findRoom(room);
           return latest && seatOf(latest, userId).present ? seat : toIdle(seat, 'roomEnded');
         }),
       ),

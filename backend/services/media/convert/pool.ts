@@ -24,7 +24,7 @@ const pool = new Piscina<object, Outcome>({
   minThreads: 0,
   maxThreads: THREADS,
   idleTimeout: 300_000,
-  niceIncrement: 5,
+  niceIncrement: 10,
 });
 
 const turns = pLimit(THREADS);
