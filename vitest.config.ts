@@ -9,9 +9,11 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['{contracts,backend,scripts,bench,admin-panel}/**/*.test.ts'],
-          globalSetup: 'backend/test/support/sharedMongo.ts',
-          // Mongoose's connection belongs to the process, so each file gets a process of its own.
+          globalSetup: 'backend/test/support/globalSetup.ts',
+          // Mongoose's connection belongs to the process, so files take turns in each. They share its imports.
           pool: 'forks',
+          isolate: false,
+          restoreMocks: true,
           testTimeout: 60_000,
           hookTimeout: 90_000,
           expect: { poll: { timeout: 20_000, interval: 25 } },

@@ -1,7 +1,7 @@
-import startSharedMongo from '../../backend/test/support/sharedMongo.ts';
+import setUpServers from '../../backend/test/support/globalSetup.ts';
 import { buildApps } from '../../scripts/builds.ts';
 
 export default async function globalSetup() {
   await buildApps();
-  return startSharedMongo();
+  return setUpServers();
 }

@@ -9,6 +9,7 @@ import { freePort } from '../../config/ports.ts';
 import { isolatedEnv, type Env } from './testEnv.ts';
 
 const TSX = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
+const SAMPLE_CONVERSIONS = new URL('./sampleConversions.ts', import.meta.url).href;
 const MAIN = join(ROOT_DIR, 'backend', 'main.ts');
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
@@ -30,9 +31,9 @@ export async function startServerProcess(overrides: Env = {}) {
   async function start(changes: Env = {}) {
     Object.assign(env, changes);
     // The developer's own settings must not reach a test server.
-    const { PATH, HOME, TMPDIR, XDG_CACHE_HOME } = process.env;
-    child = spawn(process.execPath, ['--import', TSX, MAIN], {
-      env: { PATH, HOME, TMPDIR, XDG_CACHE_HOME, ...env },
+    const { PATH, HOME, TMPDIR, XDG_CACHE_HOME, TEST_CONVERSIONS_DIR } = process.env;
+    child = spawn(process.execPath, ['--import', TSX, '--import', SAMPLE_CONVERSIONS, MAIN], {
+      env: { PATH, HOME, TMPDIR, XDG_CACHE_HOME, TEST_CONVERSIONS_DIR, ...env },
     });
     for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => (output += chunk));
     while (

@@ -2,7 +2,7 @@ import { rm } from 'node:fs/promises';
 import { startLocalMongo } from '../../config/localMongo.ts';
 import { tempDir } from './testEnv.ts';
 
-/** The global set-up of vitest and Playwright: one mongod for the whole run, which workers find in the environment. */
+/** One mongod for a whole run of tests or a benchmark, which is found through the environment. */
 export default async function startSharedMongo() {
   const dir = await tempDir();
   const mongo = await startLocalMongo(dir, console.log);
