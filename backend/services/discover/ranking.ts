@@ -6,22 +6,20 @@ export interface Seeker extends Preferences {
   hobbyKeys: string[];
 }
 
-/** Both people's age preferences, as ranges that an index can answer. It agrees with `ageAt`. */
-function agesFit({ age, ageMin, ageMax }: Seeker, now: Date): object {
+/** The birth dates that the seeker's age range allows. It agrees with `ageAt`. */
+function birthDates({ ageMin, ageMax }: Seeker, now: Date): { $gt: string; $lte: string } {
   const yearsAgo = (years: number): string =>
     `${now.getUTCFullYear() - years}${now.toISOString().slice(4, 10)}`;
-  return {
-    birthDate: { $gt: yearsAgo(ageMax + 1), $lte: yearsAgo(ageMin) },
-    ageMin: { $lte: age },
-    ageMax: { $gte: age },
-  };
+  return { $gt: yearsAgo(ageMax + 1), $lte: yearsAgo(ageMin) };
 }
 
 async function withHobby(seeker: Seeker, hobbyKey: string, now: Date): Promise<string[]> {
   const keys = seeker.seeking.map((gender) => discoverKey(gender, seeker.gender, hobbyKey));
+  // Asked after the scan: as bounds of the index, each member who fails them would cost a seek.
+  const seeksThisAge = { $and: [{ $lte: ['$ageMin', seeker.age] }, { $gte: ['$ageMax', seeker.age] }] };
   const [found] = await Profile.aggregate<{ ids: string[] }>()
-    .match({ discoverKeys: { $in: keys }, ...agesFit(seeker, now) })
-    .group({ _id: null, ids: { $push: '$_id' } });
+    .match({ discoverKeys: { $in: keys }, birthDate: birthDates(seeker, now) })
+    .group({ _id: null, ids: { $push: { $cond: [seeksThisAge, '$_id', '$$REMOVE'] } } });
   return found?.ids ?? [];
 }
 
@@ -47,7 +45,9 @@ async function anyWhoFit(seeker: Seeker, skip: string[], count: number, now: Dat
       gender: { $in: [...seeker.seeking] },
       seeking: seeker.gender,
       _id: { $nin: skip },
-      ...agesFit(seeker, now),
+      birthDate: birthDates(seeker, now),
+      ageMin: { $lte: seeker.age },
+      ageMax: { $gte: seeker.age },
     },
     '_id',
   )
