@@ -1,7 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import { Match, matchesOf, partnerIn, sideOf } from '../../models/Match.ts';
+import { Match, type MatchRecord, matchesOf, partnerIn, sideOf } from '../../models/Match.ts';
 import { Message } from '../../models/Message.ts';
 import { User } from '../../models/User.ts';
+
+const among = (matches: MatchRecord[]): { $in: string[] } => ({ $in: matches.map(({ _id }) => _id) });
+
+/** Each thread gets an id of its own, so that nothing links them. */
+async function replaceId(userId: string, matches: MatchRecord[]): Promise<void> {
+  const threads = matches.map((match) => ({ match, nobody: randomUUID() }));
+  await Message.bulkWrite(
+    threads.map(({ match, nobody }) => ({
+      updateMany: { filter: { senderId: userId, matchId: match._id }, update: { senderId: nobody } },
+    })),
+  );
+  await Match.bulkWrite(
+    threads.map(({ match, nobody }) => ({
+      updateOne: { filter: { _id: match._id }, update: { [`user${sideOf(match, userId)}`]: nobody } },
+    })),
+  );
+}
 
 /**
  * Takes a deleted member out of their threads. One that its other member can still read keeps its text under an id
@@ -9,19 +26,15 @@ import { User } from '../../models/User.ts';
  * the thread still finds them. Safe to repeat.
  */
 export async function forgetChat(userId: string, { reportable }: { reportable: boolean }): Promise<void> {
-  for (const match of await Match.find(matchesOf(userId)).lean()) {
-    const matchId = match._id;
-    if (!(await User.exists({ _id: partnerIn(match, userId), status: { $ne: 'deleted' } }))) {
-      await Message.deleteMany({ matchId });
-      await Match.deleteOne({ _id: matchId });
-      continue;
-    }
-    const theirs = { senderId: userId, matchId };
-    if (match.unmatchedAt) await Message.deleteMany(theirs);
-    else await Message.updateMany(theirs, { audioKey: null, waveform: [] });
-    if (reportable) continue;
-    const nobody = randomUUID();
-    await Message.updateMany(theirs, { senderId: nobody });
-    await Match.updateOne({ _id: matchId }, { [`user${sideOf(match, userId)}`]: nobody });
-  }
+  const matches = await Match.find(matchesOf(userId)).lean();
+  const partners = { $in: matches.map((match) => partnerIn(match, userId)) };
+  const present = new Set(await User.distinct('_id', { _id: partners, status: { $ne: 'deleted' } }));
+  const kept = matches.filter((match) => present.has(partnerIn(match, userId)));
+  const abandoned = matches.filter((match) => !present.has(partnerIn(match, userId)));
+
+  await Message.deleteMany({ matchId: among(abandoned) });
+  await Match.deleteMany({ _id: among(abandoned) });
+  await Message.deleteMany({ senderId: userId, matchId: among(kept.filter((match) => match.unmatchedAt)) });
+  await Message.updateMany({ senderId: userId, type: 'voice' }, { audioKey: null, waveform: [] });
+  if (!reportable && kept.length > 0) await replaceId(userId, kept);
 }
