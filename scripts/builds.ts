@@ -43,11 +43,11 @@ function fingerprint({ outDir }: Build): string {
 }
 
 /** Builds beside the old output and then swaps, so that a failed or interrupted build leaves it whole. */
-export async function buildIfStale(build: Build): Promise<boolean> {
+async function rebuild(build: Build): Promise<void> {
   const sources = fingerprint(build);
   const stamp = join(build.outDir, STAMP);
   const isFresh = (): boolean => existsSync(stamp) && readFileSync(stamp, 'utf8') === sources;
-  if (isFresh()) return false;
+  if (isFresh()) return;
 
   console.error(`Building the ${build.name}…`);
   const draft = `${build.outDir}-${process.pid}`;
@@ -63,10 +63,18 @@ export async function buildIfStale(build: Build): Promise<boolean> {
       rmSync(build.outDir, { recursive: true, force: true });
       renameSync(draft, build.outDir);
     }
-    return true;
   } finally {
     rmSync(draft, { recursive: true, force: true });
   }
+}
+
+const underWay = new Map<string, Promise<void>>();
+
+/** Callers in one process share a build, since they would share its draft folder too. */
+export function buildIfStale(build: Build): Promise<void> {
+  const building = underWay.get(build.outDir) ?? rebuild(build).finally(() => underWay.delete(build.outDir));
+  underWay.set(build.outDir, building);
+  return building;
 }
 
 export async function buildApps(): Promise<void> {
