@@ -8,6 +8,16 @@ import { report } from '../services/safety/reports.ts';
 import { acknowledgeWarning } from '../services/safety/standing.ts';
 import type { MemberCall } from './controller.ts';
 
+export async function cutReportedDate({ ctx, userId, req }: MemberCall): Promise<void> {
+  const { context, contextId } = parse(reportSchema, req.body);
+  if (context === 'date' && contextId) await ctx.live.cut(userId, contextId);
+}
+
+export async function cutBlockedDate({ ctx, userId, req }: MemberCall): Promise<void> {
+  const request = parse(blockSchema, req.body);
+  if ('dateId' in request) await ctx.live.cut(userId, request.dateId);
+}
+
 export function postReport({ ctx, userId, req }: MemberCall): Promise<void> {
   return report(ctx, userId, parse(reportSchema, req.body));
 }

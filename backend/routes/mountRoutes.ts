@@ -1,7 +1,8 @@
 import { Router, type Request, type Response } from 'express';
-import { admit } from '../middleware/access.ts';
+import { admit, bearerToken } from '../middleware/access.ts';
 import { readJson } from '../middleware/jsonBody.ts';
 import { enforceLimit } from '../middleware/rateLimit.ts';
+import { readToken } from '../services/accounts/sessions.ts';
 import type { Context } from '../services/context.ts';
 import type { Route } from './route.ts';
 
@@ -22,8 +23,13 @@ export function mountRoutes(ctx: Context, routes: Route[]): Router {
 async function call(ctx: Context, route: Route, req: Request, res: Response): Promise<unknown> {
   const prepare = async (userId?: string): Promise<void> => {
     if (route.limit) await enforceLimit(ctx, route.limit, req, userId);
-    if (!route.raw) await readJson(req, res);
+    if (!route.raw && !route.first) await readJson(req, res);
   };
+  if (route.first) {
+    const signer = readToken(ctx, bearerToken(req));
+    await readJson(req, res);
+    await route.first({ ctx, req, res, ...signer });
+  }
   if (route.access === 'public') {
     await prepare();
     return route.controller({ ctx, req, res });

@@ -7,6 +7,8 @@ interface Address {
   limit?: RateLimitName;
   /** Leaves the request stream unread for the controller. Other routes get a parsed JSON body. */
   raw?: true;
+  /** What must not wait for the database. It runs on the token's signature alone, before access and limits are checked. */
+  first?: Controller<MemberCall>;
 }
 
 /**

@@ -1,4 +1,6 @@
 import {
+  cutBlockedDate,
+  cutReportedDate,
   deleteBlock,
   deleteWarning,
   getBlocks,
@@ -8,8 +10,15 @@ import {
 import type { Route } from './route.ts';
 
 export const safetyRoutes: Route[] = [
-  { method: 'post', path: '/reports', access: 'active', limit: 'report', controller: postReport },
-  { method: 'post', path: '/blocks', access: 'active', controller: postBlock },
+  {
+    method: 'post',
+    path: '/reports',
+    access: 'active',
+    limit: 'report',
+    first: cutReportedDate,
+    controller: postReport,
+  },
+  { method: 'post', path: '/blocks', access: 'active', first: cutBlockedDate, controller: postBlock },
   { method: 'get', path: '/blocks', access: 'active', controller: getBlocks },
   { method: 'delete', path: '/blocks/:id', access: 'active', controller: deleteBlock },
   { method: 'delete', path: '/me/warning', access: 'active', controller: deleteWarning },

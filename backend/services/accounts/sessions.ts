@@ -28,7 +28,8 @@ function signingKey(ctx: Context): KeyObject {
   return createSecretKey(ctx.settings.tokenSecret, 'utf8');
 }
 
-function readToken(ctx: Context, token: unknown): Caller {
+/** Who a token was issued to, without the database, and so without knowing whether its session has ended. */
+export function readToken(ctx: Context, token: unknown): Caller {
   try {
     const { sub, jti } = jwt.verify(token as string, signingKey(ctx), {
       algorithms: ['HS256'],

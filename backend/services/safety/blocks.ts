@@ -25,7 +25,7 @@ export async function storeBlock(
 export async function block(ctx: Context, userId: string, request: BlockRequest): Promise<void> {
   const subject =
     'dateId' in request
-      ? await subjectOfDate(ctx, userId, request.dateId)
+      ? await subjectOfDate(userId, request.dateId)
       : await subjectById(userId, request.blockedId);
   await storeBlock(ctx, userId, subject);
   await endContact(ctx, userId, subject.memberId, 'blocked');

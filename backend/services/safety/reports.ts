@@ -79,7 +79,7 @@ async function addEntry(
 
 /** The entry is stored last, so a retry finishes what a crash left half done, and otherwise adds nothing. */
 export async function report(ctx: Context, reporterId: string, request: ReportRequest): Promise<void> {
-  const subject = await subjectOfReport(ctx, reporterId, request);
+  const subject = await subjectOfReport(reporterId, request);
   const { memberId, dateId } = subject;
   const { clientId, context, contextId, reason, note, block } = request;
   const namedByClient = clientId && digestOf(reporterId, memberId, clientId);

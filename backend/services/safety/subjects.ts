@@ -4,7 +4,6 @@ import { BlindDate } from '../../models/BlindDate.ts';
 import { orderedPair } from '../../models/fields.ts';
 import { Match, matchesOf, partnerIn } from '../../models/Match.ts';
 import { User } from '../../models/User.ts';
-import type { Context } from '../context.ts';
 import { requireDate } from '../dates/partners.ts';
 import { notFound, Refusal } from '../refusal.ts';
 
@@ -15,9 +14,7 @@ export interface Subject {
   matchId: string | null;
 }
 
-/** Cuts the date's audio first, so that a slow database cannot keep it flowing. */
-export async function subjectOfDate(ctx: Context, userId: string, dateId: string): Promise<Subject> {
-  await ctx.live.cut(userId, dateId);
+export async function subjectOfDate(userId: string, dateId: string): Promise<Subject> {
   const { partnerId } = await requireDate(userId, dateId);
   return { memberId: partnerId, dateId, matchId: null };
 }
@@ -37,13 +34,12 @@ async function subjectOfMatch(userId: string, matchId: string | undefined, what:
 }
 
 export async function subjectOfReport(
-  ctx: Context,
   userId: string,
   { context, contextId = '', reportedId = '' }: ReportTarget,
 ): Promise<Subject> {
   switch (context) {
     case 'date':
-      return subjectOfDate(ctx, userId, contextId);
+      return subjectOfDate(userId, contextId);
     case 'chat':
       return subjectOfMatch(userId, contextId, 'match');
     case 'room':

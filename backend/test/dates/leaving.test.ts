@@ -76,6 +76,25 @@ describe('audio stops whatever the clients do', () => {
     expect(await ada.waitForPhase('reveal')).toMatchObject({ ending: 'youLeft', canMatch: false });
   });
 
+  test.each([
+    ['report', ({ ada, dateId }) => reportOf(ada, dateId)],
+    ['block', ({ ada, dateId }) => ada.ok('POST', '/blocks', { dateId })],
+  ])('a %s cuts audio with the database stalled, and no Reveal follows', async (_name, ending) => {
+    const date = await stubbornDate();
+    const { ada, ben, dateId } = date;
+    const lines = async () => (await stage.server.forwarder.stats()).lines;
+    const linesBefore = await lines();
+    const [sending] = await withDatabaseStalled(async () => {
+      const sent = ending(date);
+      await expect.poll(lines).toBeLessThanOrEqual(linesBefore - 2);
+      await expectNoAudio(ada, ben);
+      return [sent];
+    });
+    await sending;
+    expect(await ben.waitFor('date:ended')).toEqual({ dateId, reason: 'ended' });
+    expect(reveals(ada, ben)).toEqual([]);
+  });
+
   test('opening the report sheet silences both directions even with the database stalled', async () => {
     const { ada, ben, dateId } = await stubbornDate();
     const [opening] = await withDatabaseStalled(async () => {
