@@ -28,7 +28,7 @@ export function ChatMenu({ match, visible, onClose, onEnded }: ChatMenuProps): R
   return (
     <>
       {/* iOS cannot present one modal while another is closing, so the menu is drawn in place. */}
-      <Sheet visible={visible} title={firstName} onClose={onClose} bottomInset={0}>
+      <Sheet visible={visible} title={firstName} onClose={onClose} inPlace="atEdge">
         <ListRow icon="heart-dislike-outline" label="Unmatch" onPress={choose('unmatch')} />
         <ListRow danger icon="flag-outline" label="Report" onPress={choose('report')} />
         {userId && <ListRow danger icon="ban-outline" label="Block" onPress={choose('block')} />}

@@ -5,7 +5,7 @@ import { activityTime } from '../../services/chat/activityTime';
 import { clockText } from '../../services/clockText';
 import { colors, radius, space } from '../../theme';
 import { Avatar } from '../media/Avatar';
-import { Chip, Icon, Tappable, Text } from '../ui';
+import { Icon, Tappable, Text } from '../ui';
 
 function previewOf({ lastMessage, partner }: MatchSummary): string {
   if (!lastMessage)
@@ -29,7 +29,7 @@ export function MatchRow({ match, onPress }: { match: MatchSummary; onPress(): v
           <Text variant="button" numberOfLines={1} style={styles.name}>
             {partner.firstName}
           </Text>
-          {partner.demo && <Chip label="Demo" tone="tint" />}
+          {partner.demo && (<Text variant="tiny" color="primary">Demo</Text>)}
           <Text variant="caption" color="secondary" style={styles.when}>
             {when}
           </Text>

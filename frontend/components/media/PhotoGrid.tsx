@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePhotoUploads, type PendingPhoto } from '../../hooks/media/usePhotoUploads';
 import { moved } from '../../services/profile/reorder';
 import { colors, radius, space } from '../../theme';
-import { Banner, Icon, IconButton, ListRow, Sheet, Spinner, Tappable, Text } from '../ui';
+import { Banner, Icon, IconButton, type IconName, ListRow, Sheet, Spinner, Tappable, Text } from '../ui';
 import { Photo } from './Photo';
 
 interface PhotoGridProps {
@@ -62,6 +62,11 @@ export function PhotoGrid({ photoKeys, onChange, onBusyChange }: PhotoGridProps)
     setEditing(true);
   }
 
+  // These act at once and lead nowhere, so they have no chevron.
+  const action = (icon: IconName, label: string, to: number | null): ReactNode => (
+    <ListRow icon={icon} label={label} danger={to === null} trailing={false} onPress={() => put(to)} />
+  );
+
   const tiles = [
     ...photoKeys.map((key, at) => (
       <Tappable key={key} label={`Edit photo ${at + 1}`} onPress={() => edit(key)} style={styles.tile}>
@@ -104,13 +109,12 @@ export function PhotoGrid({ photoKeys, onChange, onBusyChange }: PhotoGridProps)
           ),
       )}
       <Sheet visible={editing} title="This photo" onClose={() => setEditing(false)}>
-        {place > 0 && <ListRow icon="star-outline" label="Make main photo" onPress={() => put(0)} />}
-        {place > 1 && <ListRow icon="arrow-back" label="Move earlier" onPress={() => put(place - 1)} />}
-        {place < photoKeys.length - 1 && (
-          <ListRow icon="arrow-forward" label="Move later" onPress={() => put(place + 1)} />
-        )}
+        {chosen && <Photo mediaKey={chosen} label="" small style={styles.chosen} />}
+        {place > 0 && action('star-outline', 'Make main photo', 0)}
+        {place > 1 && action('arrow-back', 'Move earlier', place - 1)}
+        {place < photoKeys.length - 1 && action('arrow-forward', 'Move later', place + 1)}
         {photoKeys.length > 1 ? (
-          <ListRow icon="trash-outline" label="Remove photo" danger onPress={() => put(null)} />
+          action('trash-outline', 'Remove photo', null)
         ) : (
           <Banner message="A profile needs one photo. Add another before you remove this one." />
         )}
@@ -137,6 +141,7 @@ const styles = StyleSheet.create({
     borderColor: colors.primary,
     backgroundColor: colors.primaryWash,
   },
+  chosen: { alignSelf: 'center', width: 84, height: 112, borderRadius: radius.card },
   veil: { backgroundColor: colors.scrim },
   main: {
     position: 'absolute',

@@ -64,5 +64,5 @@ export function VoicePlayer(props: VoicePlayerProps): ReactNode {
 const styles = StyleSheet.create({
   player: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   wave: { flexGrow: 1, flexShrink: 1, width: 140, minWidth: 0, overflow: 'hidden' },
-  time: { fontVariant: ['tabular-nums'] },
+  time: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

@@ -25,7 +25,7 @@ function open() {
   const onSubmitted = jest.fn();
   renderScreen(
     <>
-      <ReportSheet visible target={target} bottomInset={0} onClose={jest.fn()} onSubmitted={onSubmitted} />
+      <ReportSheet visible target={target} inCall onClose={jest.fn()} onSubmitted={onSubmitted} />
       <SafetyLayer />
     </>,
   );

@@ -13,8 +13,8 @@ interface ReportSheetProps {
   onClose(): void;
   /** The report is safe on the device and on its way. `SafetyLayer` thanks the member. */
   onSubmitted(report: ReportRequest): void;
-  /** Draws the sheet in place, with this much room uncovered at the bottom, for Leave. */
-  bottomInset?: number;
+  /** Draws the sheet in place, above the call's footer, so that Leave still works. */
+  inCall?: boolean;
 }
 
 const WITH_THREAD = "A moderator will see their profile and your chat. They aren't told who reported them.";
@@ -25,7 +25,7 @@ const WHAT_FOLLOWS: Record<ReportContext, string> = {
   profile: "A moderator will see their profile. They aren't told who reported them.",
 };
 
-function ReportForm({ visible, target, onClose, onSubmitted, bottomInset }: ReportSheetProps): ReactNode {
+function ReportForm({ visible, target, onClose, onSubmitted, inCall }: ReportSheetProps): ReactNode {
   const { control, formState, submit } = useReportForm(target, onSubmitted);
   const { errors, isSubmitting } = formState;
   return (
@@ -33,7 +33,7 @@ function ReportForm({ visible, target, onClose, onSubmitted, bottomInset }: Repo
       visible={visible}
       title="Report"
       onClose={() => isSubmitting || onClose()}
-      bottomInset={bottomInset}
+      inPlace={inCall ? 'aboveFooter' : undefined}
       footer={
         <>
           {/* Any field may be scrolled out of sight, so its error stands by the button. */}

@@ -14,19 +14,18 @@ export interface SheetProps {
   /** Pinned under the content. */
   footer?: ReactNode;
   /**
-   * Draws the sheet inside its parent instead of as a modal. This much of the parent's bottom stays uncovered,
-   * and focus is not trapped, so a control there still works.
+   * Draws the sheet inside its parent instead of as a modal, so a control outside the parent still works. The
+   * parent ends either at the screen's edge or above a call's footer.
    */
-  bottomInset?: number;
+  inPlace?: 'atEdge' | 'aboveFooter';
   children: ReactNode;
 }
 
-export function Sheet({ visible, title, onClose, footer, bottomInset, children }: SheetProps): ReactNode {
+export function Sheet({ visible, title, onClose, footer, inPlace, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const inPlace = bottomInset !== undefined;
   const panel = (
     <KeyboardAvoidingView behavior="padding" style={[styles.dock, { paddingTop: insets.top + space.xl }]}>
-      <View style={[styles.panel, inPlace ? styles.floating : { paddingBottom: insets.bottom }]}>
+      <View style={[styles.panel, inPlace === 'aboveFooter' ? styles.floating : { paddingBottom: insets.bottom }]}>
         <View style={styles.header}>
           <IconButton icon="close" label="Close" onPress={onClose} />
           <Text level={2} variant="heading" align="center" style={styles.title}>
@@ -53,7 +52,7 @@ export function Sheet({ visible, title, onClose, footer, bottomInset, children }
     <View
       role="dialog"
       aria-label={title}
-      style={[StyleSheet.absoluteFill, styles.layer, { bottom: bottomInset }]}
+      style={[StyleSheet.absoluteFill, styles.layer]}
     >
       <Scrim onPress={onClose} />
       {panel}

@@ -36,7 +36,7 @@ export function ReportingScreen({ dateId }: { dateId: string }): ReactNode {
       overlay={
         <ReportSheet
           visible
-          bottomInset={0}
+          inCall
           target={{ context: 'date', contextId: dateId }}
           onClose={() => live.closeReportUnsent()}
           onSubmitted={() => live.cutOff(dateId)}

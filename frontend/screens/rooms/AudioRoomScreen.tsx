@@ -29,7 +29,7 @@ export function AudioRoomScreen(): ReactNode {
     <ReportSheet
       visible={reporting}
       target={{ context: 'room', contextId: room.roomId }}
-      bottomInset={0}
+      inCall
       onClose={() => setReporting(false)}
       onSubmitted={leave}
     />

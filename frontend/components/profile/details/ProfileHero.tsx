@@ -1,4 +1,5 @@
 import type { PublicProfile } from '@audio-dating/contracts/profile';
+import { countCharacters } from '@audio-dating/contracts/text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, textSize } from '../../../theme';
@@ -16,18 +17,33 @@ function Tag({ icon, label }: { icon: IconName; label: string }): ReactNode {
   );
 }
 
+const BESIDE_PHOTO = 120;
+/** A generous width for one letter of a title, and how many fit across the narrowest phone. */
+const TITLE_LETTER = { points: 15, across: 17 };
+
+/** A long name moves under the photo, and a very long one is set smaller, so that it isn't broken mid-word. */
+function nameLayout(title: string): { variant: 'title' | 'heading'; flexBasis: number } {
+  const letters = Math.max(...title.split(/\s|(?<=-)/).map(countCharacters));
+  return {
+    variant: letters > TITLE_LETTER.across ? 'heading' : 'title',
+    flexBasis: textSize(Math.max(BESIDE_PHOTO, letters * TITLE_LETTER.points)),
+  };
+}
+
 /** Who this is. It is kept low, so that what matters to them is on the first screen too. */
 export function ProfileHero({ profile }: { profile: PublicProfile }): ReactNode {
   const { firstName, age, city, photoKeys, photoPreview, sharedHobbies, demo } = profile;
   const shared = sharedHobbies.length;
+  const title = `${firstName}, ${age}`;
+  const { variant, flexBasis } = nameLayout(title);
   return (
     <View style={styles.hero}>
       {photoKeys[0] && (
         <Photo mediaKey={photoKeys[0]} preview={photoPreview} label={firstName} style={styles.portrait} />
       )}
-      <View style={styles.words}>
-        <Text level={2} variant="title">
-          {`${firstName}, ${age}`}
+      <View style={[styles.words, { flexBasis }]}>
+        <Text level={2} variant={variant}>
+          {title}
         </Text>
         <View style={styles.tags}>
           <Tag icon="location" label={city} />
@@ -57,7 +73,7 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
     borderRadius: radius.pill,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: textSize(120), gap: space.sm },
+  words: { flexGrow: 1, flexShrink: 1, gap: space.sm },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tag: {
     maxWidth: '100%',
