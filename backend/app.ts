@@ -11,7 +11,7 @@ import { mountRoutes } from './routes/mountRoutes.ts';
 import type { Context } from './services/context.ts';
 import { Refusal } from './services/refusal.ts';
 
-export interface AppParts {
+interface AppParts {
   /** Whether the forwarder is up and the server is not shutting down. */
   isReady(): boolean;
   /** Answers `POST /peer`, the calls of other servers. It authenticates them itself and must not wait on the database. */

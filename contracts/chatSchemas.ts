@@ -3,7 +3,7 @@ import type { MessageRequest } from './chat.ts';
 import { TEXT } from './limits.ts';
 import { textSchema } from './text.ts';
 
-export const messageTextSchema: Joi.StringSchema = textSchema({ max: TEXT.message, multiline: true }).label(
+const messageTextSchema: Joi.StringSchema = textSchema({ max: TEXT.message, multiline: true }).label(
   'Your message',
 );
 

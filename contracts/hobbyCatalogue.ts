@@ -12,7 +12,7 @@ export interface Hobby {
   group: string;
 }
 
-export interface HobbyGroup {
+interface HobbyGroup {
   icon: string;
   name: string;
   hobbies: Hobby[];

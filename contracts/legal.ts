@@ -2,7 +2,7 @@ import { AGE, SAFETY } from './limits.ts';
 
 export type LegalPage = 'terms' | 'privacy';
 
-export interface LegalText {
+interface LegalText {
   title: string;
   summary: string;
   sections: { heading: string; paragraphs: string[] }[];

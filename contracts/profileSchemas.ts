@@ -26,26 +26,26 @@ function listOf<Item>(item: Joi.Schema<Item>, limit: number, things: string): Jo
     .messages({ 'array.max': `You can have up to ${limit} ${things}.` });
 }
 
-export const firstNameSchema: Joi.StringSchema = textSchema({ min: TEXT.firstNameMin, max: TEXT.firstName })
+const firstNameSchema: Joi.StringSchema = textSchema({ min: TEXT.firstNameMin, max: TEXT.firstName })
   .pattern(/\p{L}/u)
   .label('Your first name')
   .messages({ 'string.pattern.base': '{#label} needs at least one letter.' });
 
-export const genderSchema: Joi.StringSchema<Gender> = Joi.string<Gender>()
+const genderSchema: Joi.StringSchema<Gender> = Joi.string<Gender>()
   .trim()
   .lowercase()
   .valid(...GENDERS)
   .label('Gender')
   .messages({ 'any.only': 'Choose woman, man or nonbinary.' });
 
-export const seekingSchema: Joi.ArraySchema<Gender[]> = Joi.array<Gender[]>()
+const seekingSchema: Joi.ArraySchema<Gender[]> = Joi.array<Gender[]>()
   .items(genderSchema)
   .min(1)
   .custom((chosen: Gender[]) => GENDERS.filter((gender) => chosen.includes(gender)))
   .messages({ 'array.min': 'Choose who you would like to meet.' });
 
 const AGE_RANGE = `Choose ages from ${AGE.min} to ${AGE.max}.`;
-export const soughtAgeSchema: Joi.NumberSchema = Joi.number()
+const soughtAgeSchema: Joi.NumberSchema = Joi.number()
   .integer()
   .min(AGE.min)
   .max(AGE.max)
@@ -61,7 +61,7 @@ function mergeAndCount(sent: string[], helpers: Joi.CustomHelpers): string[] | J
   return hobbies.length > COUNT.hobbies ? helpers.error('array.max') : hobbies;
 }
 
-export const promptSchema: Joi.ObjectSchema<Prompt> = Joi.object<Prompt>({
+const promptSchema: Joi.ObjectSchema<Prompt> = Joi.object<Prompt>({
   question: textSchema({ max: LINE.question }).required().label('The question'),
   answer: textSchema({ max: TEXT.promptAnswer, multiline: true }).required().label('Your answer'),
 });
@@ -74,7 +74,7 @@ function eachQuestionOnce(prompts: Prompt[], helpers: Joi.CustomHelpers): Prompt
   return helpers.error('prompts.repeat', {}, state.localize?.([...(state.path ?? []), repeat, 'question']));
 }
 
-export const whatMattersSchema: Joi.StringSchema = textSchema({
+const whatMattersSchema: Joi.StringSchema = textSchema({
   min: 0,
   max: TEXT.whatMatters,
   multiline: true,
@@ -95,13 +95,13 @@ const songLinkSchema = Joi.string()
     'link.service': '{#label} must lead to a music service such as Spotify, Apple Music or YouTube.',
   });
 
-export const songSchema: Joi.ObjectSchema<Song> = Joi.object<Song>({
+const songSchema: Joi.ObjectSchema<Song> = Joi.object<Song>({
   title: textSchema({ max: LINE.title }).required().label('The title'),
   artist: textSchema({ max: LINE.artist }).required().label('The artist'),
   link: songLinkSchema,
 });
 
-export const showSchema: Joi.ObjectSchema<Show> = Joi.object<Show>({
+const showSchema: Joi.ObjectSchema<Show> = Joi.object<Show>({
   kind: Joi.string().valid('movie', 'tv').required().label('The kind'),
   title: textSchema({ max: LINE.title }).required().label('The title'),
   summary: textSchema({ min: 0, max: TEXT.showSummary, multiline: true }).default('').label('Your summary'),

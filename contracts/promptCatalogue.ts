@@ -5,7 +5,7 @@ export interface Question {
   theme: string;
 }
 
-export interface QuestionTheme {
+interface QuestionTheme {
   icon: string;
   name: string;
   questions: Question[];

@@ -46,7 +46,7 @@ export const memberActionSchema: Joi.ObjectSchema<MemberActionRequest> = Joi.obj
   text: onlyFor(['removeText'], Joi.string()),
 });
 
-export interface StaffListQuery {
+interface StaffListQuery {
   /** How many items the pages before held. */
   cursor: number;
 }

@@ -1,4 +1,4 @@
-export interface MattersTheme {
+interface MattersTheme {
   icon: string;
   name: string;
   /** Beginnings of sentences. None states a view: the member supplies that. */

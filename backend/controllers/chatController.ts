@@ -1,41 +1,33 @@
 import type { Page } from '@audio-dating/contracts/api';
 import type { ChatMessage, MatchSummary } from '@audio-dating/contracts/chat';
 import { messageSchema, readSchema } from '@audio-dating/contracts/chatSchemas';
-import { idSchema } from '@audio-dating/contracts/text';
-import type { Request } from 'express';
 import { unmatch } from '../services/chat/matches.ts';
 import { listMatches, MATCHES_CURSOR, showMatch } from '../services/chat/matchList.ts';
 import { listMessages, markRead, MESSAGES_CURSOR, sendMessage } from '../services/chat/messages.ts';
 import { parse } from '../services/refusal.ts';
 import type { MemberCall } from './controller.ts';
-import { cursorOf } from './cursor.ts';
-
-const matchIdSchema = idSchema.label('The match');
-
-function matchIdOf(req: Request): string {
-  return parse(matchIdSchema, req.params.id);
-}
+import { cursorOf, idOf } from './params.ts';
 
 export function getMatches({ req, userId }: MemberCall): Promise<Page<MatchSummary>> {
   return listMatches(userId, cursorOf(req, MATCHES_CURSOR));
 }
 
 export function getMatch({ req, userId }: MemberCall): Promise<MatchSummary | undefined> {
-  return showMatch(userId, matchIdOf(req));
+  return showMatch(userId, idOf(req));
 }
 
 export function deleteMatch({ ctx, req, userId }: MemberCall): Promise<void> {
-  return unmatch(ctx, userId, matchIdOf(req));
+  return unmatch(ctx, userId, idOf(req));
 }
 
 export function getMessages({ req, userId }: MemberCall): Promise<Page<ChatMessage>> {
-  return listMessages(userId, matchIdOf(req), cursorOf(req, MESSAGES_CURSOR));
+  return listMessages(userId, idOf(req), cursorOf(req, MESSAGES_CURSOR));
 }
 
 export function postMessage({ ctx, req, userId }: MemberCall): Promise<ChatMessage> {
-  return sendMessage(ctx, userId, matchIdOf(req), parse(messageSchema, req.body));
+  return sendMessage(ctx, userId, idOf(req), parse(messageSchema, req.body));
 }
 
 export function putRead({ ctx, req, userId }: MemberCall): Promise<void> {
-  return markRead(ctx, userId, matchIdOf(req), parse(readSchema, req.body).seq);
+  return markRead(ctx, userId, idOf(req), parse(readSchema, req.body).seq);
 }

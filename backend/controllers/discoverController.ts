@@ -6,7 +6,7 @@ import { browse, DISCOVER_CURSOR } from '../services/discover/discover.ts';
 import { answerProfile } from '../services/discover/likes.ts';
 import { parse } from '../services/refusal.ts';
 import type { MemberCall } from './controller.ts';
-import { cursorOf } from './cursor.ts';
+import { cursorOf } from './params.ts';
 
 export function getDiscover({ ctx, req, userId }: MemberCall): Promise<Page<PublicProfile>> {
   return browse(ctx, userId, cursorOf(req, DISCOVER_CURSOR));

@@ -1,7 +1,6 @@
 import type { PasskeyEntry, SignedIn } from '@audio-dating/contracts/account';
 import { passkeyAnswerSchema } from '@audio-dating/contracts/accountSchemas';
 import type { Page } from '@audio-dating/contracts/api';
-import { idSchema } from '@audio-dating/contracts/text';
 import type { AuthenticationResponseJSON, RegistrationResponseJSON } from '@simplewebauthn/server';
 import {
   addPasskey,
@@ -15,6 +14,7 @@ import { androidAssetLinks, appleAssociation } from '../services/accounts/relyin
 import { openSession } from '../services/accounts/sessions.ts';
 import { parse } from '../services/refusal.ts';
 import type { MemberCall, PublicCall } from './controller.ts';
+import { idOf } from './params.ts';
 
 export function postSignInOptions({ ctx }: PublicCall): Promise<object> {
   return beginPasskeySignIn(ctx);
@@ -40,7 +40,7 @@ export async function getPasskeys({ userId }: MemberCall): Promise<Page<PasskeyE
 }
 
 export function deletePasskey({ req, userId }: MemberCall): Promise<void> {
-  return removePasskey(userId, parse(idSchema.label('id'), req.params.id));
+  return removePasskey(userId, idOf(req));
 }
 
 export function getAppleAssociation({ ctx }: PublicCall): object {

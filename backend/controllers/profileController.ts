@@ -1,12 +1,12 @@
 import type { Me } from '@audio-dating/contracts/account';
 import type { PublicProfile } from '@audio-dating/contracts/profile';
 import { profilePatchSchema } from '@audio-dating/contracts/profileSchemas';
-import { idSchema } from '@audio-dating/contracts/text';
 import { meFor } from '../services/accounts/me.ts';
 import { updateProfile } from '../services/profiles/updateProfile.ts';
 import { profileFor } from '../services/profiles/views.ts';
 import { notFound, parse } from '../services/refusal.ts';
 import type { MemberCall } from './controller.ts';
+import { idOf } from './params.ts';
 
 export async function patchProfile({ ctx, req, userId }: MemberCall): Promise<Me> {
   await updateProfile(ctx, userId, parse(profilePatchSchema, req.body));
@@ -14,7 +14,7 @@ export async function patchProfile({ ctx, req, userId }: MemberCall): Promise<Me
 }
 
 export async function getProfile({ ctx, req, userId }: MemberCall): Promise<PublicProfile> {
-  const profile = await profileFor(ctx, userId, parse(idSchema.label('id'), req.params.id));
+  const profile = await profileFor(ctx, userId, idOf(req));
   if (!profile) throw notFound('profile');
   return profile;
 }

@@ -1,12 +1,12 @@
 import type { Page } from '@audio-dating/contracts/api';
 import type { BlockedEntry } from '@audio-dating/contracts/safety';
 import { blockSchema, reportSchema } from '@audio-dating/contracts/safetySchemas';
-import { idSchema } from '@audio-dating/contracts/text';
 import { parse } from '../services/refusal.ts';
 import { block, listBlocks, unblock } from '../services/safety/blocks.ts';
 import { report } from '../services/safety/reports.ts';
 import { acknowledgeWarning } from '../services/safety/standing.ts';
 import type { MemberCall } from './controller.ts';
+import { idOf } from './params.ts';
 
 export async function cutReportedDate({ ctx, userId, req }: MemberCall): Promise<void> {
   const { context, contextId } = parse(reportSchema, req.body);
@@ -31,7 +31,7 @@ export async function getBlocks({ userId }: MemberCall): Promise<Page<BlockedEnt
 }
 
 export function deleteBlock({ ctx, userId, req }: MemberCall): Promise<void> {
-  return unblock(ctx, userId, parse(idSchema.label('id'), req.params.id));
+  return unblock(ctx, userId, idOf(req));
 }
 
 export function deleteWarning({ ctx, userId }: MemberCall): Promise<void> {

@@ -15,21 +15,20 @@ import {
   reportListSchema,
   staffListSchema,
 } from '@audio-dating/contracts/staffSchemas';
-import { idSchema } from '@audio-dating/contracts/text';
 import { parse } from '../services/refusal.ts';
 import { actOnMember } from '../services/staff/actions.ts';
 import { evidenceOf, memberCase, searchMembers } from '../services/staff/members.ts';
 import { listAudit, listCases, listFlagged, listReports, overview } from '../services/staff/queues.ts';
 import type { MemberCall } from './controller.ts';
+import { idOf } from './params.ts';
 
 const offsetOf = ({ req }: MemberCall): number => parse(staffListSchema, req.query).cursor;
-const memberIdOf = ({ req }: MemberCall): string => parse(idSchema.label('id'), req.params.id);
 
 export const getOverview = (): Promise<Overview> => overview();
 export const getCases = (call: MemberCall): Promise<Page<CaseSummary>> => listCases(offsetOf(call));
 export const getFlags = (call: MemberCall): Promise<Page<FlaggedMember>> => listFlagged(offsetOf(call));
 export const getAudit = (call: MemberCall): Promise<Page<AuditItem>> => listAudit(offsetOf(call));
-export const getMember = (call: MemberCall): Promise<MemberCase> => memberCase(call.ctx, memberIdOf(call));
+export const getMember = (call: MemberCall): Promise<MemberCase> => memberCase(call.ctx, idOf(call.req));
 export const getEvidence = ({ req }: MemberCall): Promise<Evidence> => evidenceOf(String(req.params.id));
 
 export function getReports({ req }: MemberCall): Promise<Page<StaffReport>> {
@@ -43,5 +42,5 @@ export function getMembers({ req }: MemberCall): Promise<Page<MemberSummary>> {
 }
 
 export function postAction(call: MemberCall): Promise<void> {
-  return actOnMember(call.ctx, call.userId, memberIdOf(call), parse(memberActionSchema, call.req.body));
+  return actOnMember(call.ctx, call.userId, idOf(call.req), parse(memberActionSchema, call.req.body));
 }

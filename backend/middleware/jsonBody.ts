@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
 import { Refusal } from '../services/refusal.ts';
 
-export const JSON_LIMIT_KB = 256;
+const JSON_LIMIT_KB = 256;
 
 const parseJson = promisify(express.json({ limit: `${JSON_LIMIT_KB}kb` }));
 

@@ -1,7 +1,7 @@
 import { model, Schema } from 'mongoose';
 
 /** Where moderation of one member stands. */
-export interface CaseRecord {
+interface CaseRecord {
   /** The member's id. */
   _id: string;
   /** Rises with each report and each moderator's action, so that nobody acts on a stale view. */

@@ -1,7 +1,7 @@
 import { model, Schema } from 'mongoose';
 
 /** The order in which one visit to Discover shows members. It only grows, so its pages never shift. */
-export interface DiscoverListRecord {
+interface DiscoverListRecord {
   _id: string;
   viewerId: string;
   memberIds: string[];

@@ -1,7 +1,7 @@
 import { model, Schema } from 'mongoose';
 
 /** The newest sign-in code sent to an address. */
-export interface EmailCodeRecord {
+interface EmailCodeRecord {
   /** The keyed hash of the address. */
   _id: string;
   codeHash: string;

@@ -1,6 +1,6 @@
 import { model, Schema } from 'mongoose';
 
-export interface PasskeyChallengeRecord {
+interface PasskeyChallengeRecord {
   /** The challenge itself. */
   _id: string;
   /** The member who is adding a passkey, or null for a sign-in. */

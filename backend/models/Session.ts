@@ -2,7 +2,7 @@ import { model, Schema } from 'mongoose';
 import { uuidField } from './fields.ts';
 
 /** One sign-in. Its token works only while this document exists. */
-export interface SessionRecord {
+interface SessionRecord {
   _id: string;
   userId: string;
   createdAt: Date;

@@ -8,7 +8,7 @@ export interface PendingReview {
 }
 
 /** Where a member who is not verified stands. It is removed once they are. */
-export interface VerificationRecord {
+interface VerificationRecord {
   /** The member's id. */
   _id: string;
   challenge: { challengeId: string; poses: Pose[]; expiresAt: Date } | null;
@@ -36,6 +36,9 @@ const schema = new Schema<VerificationRecord>(
   },
   { versionKey: false },
 );
+
+/** Matches the members who are waiting for a moderator. */
+export const PENDING = { 'review.requestedAt': { $exists: true } };
 
 schema.index({ 'review.requestedAt': 1 }, { sparse: true });
 

@@ -6,6 +6,7 @@ import { Verification } from '../../models/Verification.ts';
 import { forgetChat } from '../chat/forgetChat.ts';
 import { announceToMatches } from '../chat/matches.ts';
 import type { Context } from '../context.ts';
+import { DAY_MS } from '../durations.ts';
 import { forgetDiscover, forgetInLists } from '../discover/forgetDiscover.ts';
 import { forgetLive } from '../live/forgetLive.ts';
 import { releaseAllMedia } from '../media/claim.ts';
@@ -17,7 +18,6 @@ import { revokeSessions } from './sessions.ts';
 
 export const ERASE_NOW_JOB = 'erase an account';
 
-const DAY_MS = 86_400_000;
 /** The emptied account stays this long, for a report that is still being written and a write that was on its way. */
 const GRACE_MS = DAY_MS;
 const RECHECK_MS = 7 * DAY_MS;

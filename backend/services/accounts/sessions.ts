@@ -4,9 +4,9 @@ import { createSecretKey, type KeyObject } from 'node:crypto';
 import { Session } from '../../models/Session.ts';
 import { User, type UserRecord } from '../../models/User.ts';
 import type { Caller, Context } from '../context.ts';
+import { DAY_MS } from '../durations.ts';
 import { Refusal } from '../refusal.ts';
 
-const DAY_MS = 86_400_000;
 /** A session ends after this long without use. */
 const IDLE_MS = 90 * DAY_MS;
 const AUDIENCE = 'session';

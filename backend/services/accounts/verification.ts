@@ -1,16 +1,10 @@
-import { ageAt } from '@audio-dating/contracts/age';
-import type { VerificationReview } from '@audio-dating/contracts/verification';
 import { Media } from '../../models/Media.ts';
-import { Profile } from '../../models/Profile.ts';
 import { User } from '../../models/User.ts';
-import { type PendingReview, Verification } from '../../models/Verification.ts';
+import { PENDING, type PendingReview, Verification } from '../../models/Verification.ts';
 import type { Context } from '../context.ts';
 import { claimMedia, releaseMedia } from '../media/claim.ts';
 import { refreshListing } from '../profiles/listing.ts';
 import { notFound, Refusal } from '../refusal.ts';
-
-const REVIEWS_SHOWN = 50;
-const PENDING = { 'review.requestedAt': { $exists: true } };
 
 /** Settles verification and erases the member's selfies. After a no, only a moderator can verify them. */
 export async function setVerified(ctx: Context, userId: string, verified: boolean): Promise<void> {
@@ -53,40 +47,4 @@ export async function requestReview(ctx: Context, userId: string, selfieKey?: st
   if (selfieKey) await claimMedia(ctx, userId, selfieKey, 'selfie');
   const refused = await Verification.exists({ _id: userId, refused: true });
   await queueReview(ctx, userId, refused ? 'refusedBefore' : 'cannotDo', selfieKey ? [selfieKey] : []);
-}
-
-export function countPendingReviews(): Promise<number> {
-  return Verification.countDocuments(PENDING);
-}
-
-/** The reviews that have waited longest. */
-export async function listPendingReviews(ctx: Context): Promise<VerificationReview[]> {
-  const waiting = await Verification.find(PENDING)
-    .sort({ 'review.requestedAt': 1 })
-    .limit(REVIEWS_SHOWN)
-    .lean();
-  const members = { _id: { $in: waiting.map(({ _id }) => _id) } };
-  const [users, profiles] = await Promise.all([User.find(members).lean(), Profile.find(members).lean()]);
-
-  return waiting.flatMap(({ _id: userId, review }) => {
-    if (!review) return [];
-    const birthDate = users.find(({ _id }) => _id === userId)?.birthDate;
-    const profile = profiles.find(({ _id }) => _id === userId);
-    return {
-      userId,
-      firstName: profile?.firstName ?? null,
-      age: birthDate ? ageAt(birthDate, ctx.clock.now()) : null,
-      reason: review.reason,
-      requestedAt: review.requestedAt.toISOString(),
-      photoKeys: profile?.photoKeys ?? [],
-      selfieKeys: review.selfieKeys,
-    };
-  });
-}
-
-/** Of two moderators on one review, the first decides and the second is told. */
-export async function decideReview(ctx: Context, userId: string, verified: boolean): Promise<void> {
-  const { modifiedCount } = await Verification.updateOne({ _id: userId, ...PENDING }, { review: null });
-  if (modifiedCount === 0) throw new Refusal(409, 'already_decided', 'This review has already been decided.');
-  await setVerified(ctx, userId, verified);
 }

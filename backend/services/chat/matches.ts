@@ -5,7 +5,7 @@ import type { Context } from '../context.ts';
 import { keptApart } from '../profiles/access.ts';
 import { notFound, Refusal } from '../refusal.ts';
 
-export interface Thread {
+interface Thread {
   match: MatchRecord;
   partnerId: string;
 }

@@ -1,6 +1,6 @@
 import { roundCoordinate } from '@audio-dating/contracts/city';
 import { hobbyKey } from '@audio-dating/contracts/hobbies';
-import { VOICE } from '@audio-dating/contracts/limits';
+import { AGE, VOICE } from '@audio-dating/contracts/limits';
 import { type ProfilePatch, profileTexts } from '@audio-dating/contracts/profile';
 import { Profile, type ProfileRecord } from '../../models/Profile.ts';
 import { User } from '../../models/User.ts';
@@ -73,7 +73,7 @@ function mediaKeys({ photoKeys = [], voiceIntroKey }: ProfilePatch): string[] {
 /** Saves all of a parsed patch or none of it, and leaves every other field as it is. */
 export async function updateProfile(ctx: Context, userId: string, patch: ProfilePatch): Promise<void> {
   if (await User.exists({ _id: userId, ageRefused: true })) {
-    throw new Refusal(403, 'underage', 'You must be 18 or older to have a profile.');
+    throw new Refusal(403, 'underage', `You must be ${AGE.min} or older to have a profile.`);
   }
   const changes: Changes = {
     ...patch,

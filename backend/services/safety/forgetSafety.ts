@@ -8,10 +8,11 @@ import { Report } from '../../models/Report.ts';
 import { ReportEntry } from '../../models/ReportEntry.ts';
 import { User } from '../../models/User.ts';
 import type { Context } from '../context.ts';
+import { DAY_MS } from '../durations.ts';
 import { dropEvidence } from './evidence.ts';
 
 /** Two days short of the promise, which leaves time for the jobs before and after to run. */
-const EVIDENCE_MS = (SAFETY.eraseWithinDays - 2) * 86_400_000;
+const EVIDENCE_MS = (SAFETY.eraseWithinDays - 2) * DAY_MS;
 
 /** Erases all that the reports say. */
 async function emptyReports(ctx: Context, ids: string[]): Promise<void> {

@@ -6,6 +6,7 @@ import { User } from '../../models/User.ts';
 import { revokeSessions } from '../accounts/sessions.ts';
 import { announceToMatches } from '../chat/matches.ts';
 import type { Context } from '../context.ts';
+import { DAY_MS } from '../durations.ts';
 import { refreshListing } from '../profiles/listing.ts';
 import { recordStaffAction } from '../staff/audit.ts';
 
@@ -40,7 +41,7 @@ export async function setStanding(ctx: Context, userId: string, notice: AccountN
 
 /** Only reports by verified, active members count, and each member has one open report per person. */
 export async function suspendIfOftenReported(ctx: Context, userId: string): Promise<void> {
-  const since = new Date(ctx.clock.now().getTime() - SAFETY.reportWindowDays * 86_400_000);
+  const since = new Date(ctx.clock.now().getTime() - SAFETY.reportWindowDays * DAY_MS);
   const reporters = await Report.distinct('reporterId', {
     reportedId: userId,
     status: 'open',

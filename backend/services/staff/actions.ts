@@ -86,7 +86,6 @@ function plan(ctx: Context, situation: Situation, request: MemberAction): () => 
         (profile && withoutContent(profile, request)) ?? refuse('That is no longer on the profile.');
       return async () => {
         await updateProfile(ctx, memberId, patch);
-        ctx.notify.send(memberId, 'account:changed', {});
         await announceToMatches(ctx, memberId);
       };
     }

@@ -14,8 +14,8 @@ import { Case } from '../../models/Case.ts';
 import { Flag, type FlagRecord } from '../../models/Flag.ts';
 import { Report } from '../../models/Report.ts';
 import { User } from '../../models/User.ts';
-import { countPendingReviews } from '../accounts/verification.ts';
 import { pageFrom } from './paging.ts';
+import { countPendingReviews } from './reviews.ts';
 import { loadMembers, toAuditItems, toStaffFlag, toStaffReports } from './views.ts';
 
 export async function overview(): Promise<Overview> {

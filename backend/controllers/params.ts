@@ -1,5 +1,13 @@
+import { idSchema } from '@audio-dating/contracts/text';
 import type { Request } from 'express';
-import { Refusal } from '../services/refusal.ts';
+import { parse, Refusal } from '../services/refusal.ts';
+
+const pathIdSchema = idSchema.label('The id');
+
+/** The `:id` of the request's path. */
+export function idOf(req: Request): string {
+  return parse(pathIdSchema, req.params.id);
+}
 
 /** The request's `?cursor=`, if it has one, checked against the form in which that list gives them out. */
 export function cursorOf(req: Request, form: RegExp): string | undefined {
