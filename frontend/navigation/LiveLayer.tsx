@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { showToast } from '../components/ui';
-import { useWindowTop } from '../components/ui/useWindowTop';
+import { useWindowTop } from '../hooks/useWindowTop';
 import { useLive, useLiveCovers } from '../hooks/live/useLive';
 import { useScreenGuards } from '../hooks/live/useScreenGuards';
 import { BlindDateScreen } from '../screens/live/BlindDateScreen';

@@ -10,7 +10,8 @@ import { colors } from '../theme';
 import { linkingFor } from './linking';
 import { MemberLayers } from './MemberLayers';
 import { navigationRef } from './navigationRef';
-import type { SignedInApp, StageScreens } from './signedInApp';
+import type { SignedInApp } from './signedInApp';
+import type { StageScreens } from './StageScreens';
 
 const SIGNED_OUT: StageScreens = { Welcome: WelcomeScreen, Code: CodeScreen, Legal: LegalScreen };
 

@@ -1,25 +1,42 @@
+import type { LegalPage } from '@audio-dating/contracts/legal';
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { AccountParamList } from './AccountParamList';
-import type { ProfileParamList } from './ProfileParamList';
-import type { SafetyParamList } from './SafetyParamList';
-import type { SocialParamList } from './SocialParamList';
 
 export type TabParamList = { Home: undefined; Discover: undefined; Matches: undefined; Me: undefined };
 
-export type EntryParamList = {
+export type RootParamList = {
   Welcome: undefined;
   Code: undefined;
   Onboarding: undefined;
   AgeRefused: undefined;
   Restricted: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-};
 
-export type RootParamList = EntryParamList &
-  AccountParamList &
-  ProfileParamList &
-  SafetyParamList &
-  SocialParamList;
+  /** A match's profile has no Like or Pass. */
+  ProfileView: { userId: string; matched?: boolean };
+  /** `record` holds the recorder open. */
+  Chat: { matchId: string; record?: boolean };
+  NotificationSettings: undefined;
+
+  EditPhotos: undefined;
+  EditVoiceIntro: undefined;
+  EditBasics: undefined;
+  EditPreferences: undefined;
+  EditHobbies: undefined;
+  EditPrompts: undefined;
+  EditWhatMatters: undefined;
+  EditSongs: undefined;
+  EditShows: undefined;
+  MyReveal: undefined;
+
+  RecentDates: undefined;
+  BlockedList: undefined;
+
+  Verification: undefined;
+  Passkeys: undefined;
+  YourData: undefined;
+  DeleteAccount: undefined;
+  Legal: { page: LegalPage };
+};
 
 type AppParamList = RootParamList;
 

@@ -6,8 +6,6 @@ import { serverUrl } from './serverUrl';
 import { loseSession } from './session';
 import { sessionToken } from './sessionToken';
 
-export { ApiFailure };
-
 /** Our API, with the member's token. Every failure but a cancelled call is an `ApiFailure`. */
 export const http = create({ baseURL: serverUrl, timeout: 30_000 });
 

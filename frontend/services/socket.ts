@@ -56,7 +56,7 @@ export async function sendEvent<Event extends keyof ClientEvents>(
 }
 
 /** Drops the present connection or attempt, and starts a new one if a member is signed in. */
-export function reconnectSocket(): void {
+function reconnectSocket(): void {
   clearTimeout(retry);
   socket.disconnect();
   if (sessionToken.get()) socket.connect();

@@ -11,7 +11,7 @@ export const signedOut = createAction('session/signedOut');
 // A reducer needs one key before any slice is injected.
 export const rootReducer = combineSlices({ app: () => null }).withLazyLoadedSlices<Slices>();
 
-export type RootState = ReturnType<typeof rootReducer>;
+type RootState = ReturnType<typeof rootReducer>;
 
 export const store = configureStore({
   reducer: (state: RootState | undefined, action) =>

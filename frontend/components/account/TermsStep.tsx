@@ -5,7 +5,7 @@ import { useAcceptTerms } from '../../hooks/account/useAccountActions';
 import { space } from '../../theme';
 import { StepLayout, type StepProps } from '../onboarding/StepLayout';
 import { Button, FieldError, ListRow, Text } from '../ui';
-import { PointList, type Point } from './PointList';
+import { PointList, type Point } from '../lists/PointList';
 
 const IN_SHORT: Point[] = [
   { icon: 'person-outline', text: 'Be yourself: your own name, age, photos and voice.' },

@@ -7,7 +7,7 @@ import { failureMessage } from '../../services/ApiFailure';
 import { openSystemSettings } from '../../services/systemSettings';
 import { StepLayout, type StepProps } from '../onboarding/StepLayout';
 import { Banner, Button, Dialog, LoadingState } from '../ui';
-import { PointList, type Point } from './PointList';
+import { PointList, type Point } from '../lists/PointList';
 import { SelfieCamera } from './SelfieCamera';
 import { TurnsPicture } from './TurnsPicture';
 import { VerificationOutcome } from './VerificationOutcome';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space, textSize, typography } from '../../theme';
 import { FieldError, IconButton, Text, TextField } from '../ui';
 
-export interface AgeRange {
+interface AgeRange {
   ageMin: number;
   ageMax: number;
 }

@@ -6,7 +6,7 @@ import { live } from '../../services/live/liveClient';
 import { callIn } from '../../services/live/liveView';
 import { colors, radius, space } from '../../theme';
 import { Icon, Tappable, Text, type IconName } from '../ui';
-import { useCompact } from './useCompact';
+import { useCompact } from '../../hooks/useCompact';
 
 interface RoundControlProps {
   icon: IconName;

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../theme';
 import { CallBackdrop } from './CallBackdrop';
-import { useCompact } from './useCompact';
+import { useCompact } from '../../hooks/useCompact';
 
 interface CallScreenProps {
   /** Pinned to the bottom and first for screen readers and the keyboard: the way out goes here. */

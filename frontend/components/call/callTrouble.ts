@@ -1,7 +1,7 @@
 import { callIn, type LiveView } from '../../services/live/liveView';
 import type { StatusPillProps } from './StatusPill';
 
-export interface CallTrouble extends Omit<StatusPillProps, 'children'> {
+interface CallTrouble extends Omit<StatusPillProps, 'children'> {
   /** When the call gives up. */
   until?: string;
 }

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { accountStorage } from '../../services/accountStorage';
-import { ApiFailure, http } from '../../services/http';
-import { liveViewChanged } from '../../services/live/liveSlice';
+import { ApiFailure } from '../../services/ApiFailure';
+import { http } from '../../services/http';
+import { liveViewChanged } from '../../store/live';
 import { NOT_LIVE } from '../../services/live/liveView';
 import { sessionToken } from '../../services/sessionToken';
 import { store } from '../../store';

@@ -1,9 +1,28 @@
 import type { ReactNode } from 'react';
 import { useMicrophonePermission } from '../../hooks/media/useMicrophonePermission';
 import { MicrophoneDenied } from '../media/MicrophoneDenied';
+import { type Point, PointList } from '../lists/PointList';
 import { Button, Sheet } from '../ui';
-import { DateFacts } from './DateFacts';
 import { MicrophoneCheck } from './MicrophoneCheck';
+
+const FACTS: Point[] = [
+  {
+    icon: 'timer-outline',
+    text: 'Three minutes, voice only',
+    detail: 'Leave at any time, with one tap.',
+  },
+  { icon: 'eye-off-outline', text: 'Profiles are hidden', detail: 'No names or photos while you talk.' },
+  {
+    icon: 'sparkles-outline',
+    text: 'Then both are shown',
+    detail: 'Even if you leave. A report keeps yours hidden.',
+  },
+  {
+    icon: 'lock-closed-outline',
+    text: 'Nothing is recorded',
+    detail: 'What you say is heard once, by your date.',
+  },
+];
 
 interface FirstDateSheetProps {
   onClose(): void;
@@ -22,7 +41,7 @@ function OpenSheet({ onClose, onReady }: FirstDateSheetProps): ReactNode {
         <MicrophoneDenied onRetry={askAgain} />
       ) : (
         <>
-          <DateFacts />
+          <PointList points={FACTS} />
           <MicrophoneCheck allowed={allowed === true} />
         </>
       )}

@@ -6,7 +6,7 @@ import { useSecondsUntil } from '../../hooks/live/useServerSeconds';
 import { serverClock } from '../../services/live/serverClock';
 import { colors, gradients, radius, shadows, space } from '../../theme';
 import { StatusPill } from '../call/StatusPill';
-import { useCompact } from '../call/useCompact';
+import { useCompact } from '../../hooks/useCompact';
 import { Text } from '../ui';
 import { countdownText, localDayAndTime, localTime } from './happyHourWords';
 

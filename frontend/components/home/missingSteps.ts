@@ -1,7 +1,7 @@
 import type { Me, Missing } from '@audio-dating/contracts/account';
 import type { IconName } from '../ui';
 
-export interface MissingStep {
+interface MissingStep {
   label: string;
   detail?: string;
   icon: IconName;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLive } from '../../hooks/live/useLive';
 import { live } from '../../services/live/liveClient';
 import { colors, radius, space } from '../../theme';
-import { useCompact } from '../call/useCompact';
+import { useCompact } from '../../hooks/useCompact';
 import { IconButton, Text } from '../ui';
 
 /** A question that both people see. It is not announced, so that a screen reader does not talk over the date. */

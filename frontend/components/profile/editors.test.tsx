@@ -5,9 +5,7 @@ import { setMe } from '../../services/me';
 import { store } from '../../store';
 import { memberWith, open, press, type, watchSaves } from '../../test/editors';
 import { restartSession } from '../../test/storage';
-import { HobbiesStep } from './HobbiesStep';
-import { PromptsStep } from './PromptsStep';
-import { WhatMattersStep } from './WhatMattersStep';
+import { HobbiesStep, PromptsStep, WhatMattersStep } from '../onboarding/storySteps';
 
 const onDone = jest.fn();
 const patch = watchSaves();

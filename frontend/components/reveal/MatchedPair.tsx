@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withDelay, withSpring } from 'react-native-reanimated';
 import { colors, radius, shadows } from '../../theme';
-import { useCompact } from '../call/useCompact';
+import { useCompact } from '../../hooks/useCompact';
 import { OwnAvatar } from '../live/OwnAvatar';
 import { Icon } from '../ui';
 import { PartnerAvatar } from './PartnerAvatar';

@@ -13,7 +13,7 @@ import Animated, {
 import type { Shown } from '../../services/live/liveView';
 import { colors, radius, space } from '../../theme';
 import { CallBackdrop } from '../call/CallBackdrop';
-import { useCompact } from '../call/useCompact';
+import { useCompact } from '../../hooks/useCompact';
 import { Silhouette } from '../live/Silhouette';
 import { Text } from '../ui';
 import { PartnerAvatar } from './PartnerAvatar';

@@ -6,7 +6,7 @@ import { FieldError } from './FieldError';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
-export interface DialogProps {
+interface DialogProps {
   visible: boolean;
   title: string;
   message?: string;

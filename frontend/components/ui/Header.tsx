@@ -4,7 +4,7 @@ import { colors, size, space } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-export interface HeaderProps {
+interface HeaderProps {
   title: string;
   /** Without it the header is a tab's: a large title on the left. */
   onBack?(): void;

@@ -15,7 +15,7 @@ const LOOKS = {
   glass: { ink: 'onDark', fill: 'glass' },
 } satisfies Record<string, { ink: ColorName; fill: ColorName }>;
 
-export interface IconButtonProps extends Omit<TappableProps, 'children'> {
+interface IconButtonProps extends Omit<TappableProps, 'children'> {
   icon: IconName;
   variant?: keyof typeof LOOKS;
   /** The circle's diameter. */

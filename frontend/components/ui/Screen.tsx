@@ -12,9 +12,9 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../theme';
 import { Header } from './Header';
-import { useWindowTop } from './useWindowTop';
+import { useWindowTop } from '../../hooks/useWindowTop';
 
-export interface ScreenProps {
+interface ScreenProps {
   /** Draws the standard header, with Back on any stacked screen. */
   title?: string;
   /** Replaces what Back does. */

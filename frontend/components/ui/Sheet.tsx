@@ -7,7 +7,7 @@ import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 
-export interface SheetProps {
+interface SheetProps {
   visible: boolean;
   title: string;
   onClose(): void;
@@ -25,7 +25,9 @@ export function Sheet({ visible, title, onClose, footer, inPlace, children }: Sh
   const insets = useSafeAreaInsets();
   const panel = (
     <KeyboardAvoidingView behavior="padding" style={[styles.dock, { paddingTop: insets.top + space.xl }]}>
-      <View style={[styles.panel, inPlace === 'aboveFooter' ? styles.floating : { paddingBottom: insets.bottom }]}>
+      <View
+        style={[styles.panel, inPlace === 'aboveFooter' ? styles.floating : { paddingBottom: insets.bottom }]}
+      >
         <View style={styles.header}>
           <IconButton icon="close" label="Close" onPress={onClose} />
           <Text level={2} variant="heading" align="center" style={styles.title}>
@@ -49,11 +51,7 @@ export function Sheet({ visible, title, onClose, footer, inPlace, children }: Sh
   }
   if (!visible) return null;
   return (
-    <View
-      role="dialog"
-      aria-label={title}
-      style={[StyleSheet.absoluteFill, styles.layer]}
-    >
+    <View role="dialog" aria-label={title} style={[StyleSheet.absoluteFill, styles.layer]}>
       <Scrim onPress={onClose} />
       {panel}
     </View>

@@ -13,7 +13,7 @@ import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
+interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   label: string;
   /** Keeps the label for screen readers only, as in a search box. */
   hideLabel?: boolean;

@@ -1,4 +1,4 @@
-export { Banner, type Action } from './Banner';
+export { Banner } from './Banner';
 export { Button, type ButtonProps, type ButtonVariant } from './Button';
 export { Card } from './Card';
 export { Checkbox } from './Checkbox';

@@ -9,7 +9,7 @@ import type { ApiFailure } from '../../services/ApiFailure';
 import { http } from '../../services/http';
 import { refreshMe, setMe } from '../../services/me';
 
-export interface Shoot {
+interface Shoot {
   challengeId: string | null;
   poses: Pose[];
 }

@@ -1,7 +1,8 @@
 import type { MatchSummary } from '@audio-dating/contracts/chat';
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { forgetMatch, matchesQuery, matchQuery } from '../../services/chat/chatCache';
-import { type ApiFailure, http } from '../../services/http';
+import type { ApiFailure } from '../../services/ApiFailure';
+import { http } from '../../services/http';
 import { itemsOf } from '../../services/paging';
 import { queryClient } from '../../services/queryClient';
 

@@ -1,7 +1,8 @@
 import type { LikeAnswer, LikeKind } from '@audio-dating/contracts/discover';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { removeDiscoverCard } from '../../services/discover/discoverCache';
-import { type ApiFailure, http } from '../../services/http';
+import type { ApiFailure } from '../../services/ApiFailure';
+import { http } from '../../services/http';
 
 /** Likes or passes on a member, which takes their card from Discover. */
 export function useAnswerProfile(toUser: string): UseMutationResult<LikeAnswer, ApiFailure, LikeKind> {

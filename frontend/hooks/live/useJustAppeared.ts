@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-export const SETTLE_MS = 600;
+const SETTLE_MS = 600;
 
 /** True for a moment after mounting. Buttons that take Leave's place ignore a tap that was meant for it. */
 export function useJustAppeared(): boolean {

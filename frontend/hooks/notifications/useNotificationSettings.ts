@@ -3,7 +3,7 @@ import { deviceNotifications } from '../../services/notifications/deviceNotifica
 import { setStored } from '../../services/storedValues';
 import { useStored } from '../useStored';
 
-export interface NotificationSettings {
+interface NotificationSettings {
   roomInvites: boolean;
   happyHour: boolean;
 }

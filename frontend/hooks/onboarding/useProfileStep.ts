@@ -4,7 +4,7 @@ import { joiResolver } from '@hookform/resolvers/joi';
 import { useForm, useWatch } from 'react-hook-form';
 import { useUpdateProfile } from '../profile/useUpdateProfile';
 
-export interface ProfileStep<Answer> {
+interface ProfileStep<Answer> {
   answer: Answer;
   change(answer: Answer): void;
   error: string | undefined;

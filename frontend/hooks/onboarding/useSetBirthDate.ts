@@ -1,6 +1,7 @@
 import type { Me } from '@audio-dating/contracts/account';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { http, type ApiFailure } from '../../services/http';
+import type { ApiFailure } from '../../services/ApiFailure';
+import { http } from '../../services/http';
 import { refreshMe, setMe } from '../../services/me';
 
 export function useSetBirthDate(): UseMutationResult<Me, ApiFailure, { birthDate: string }> {

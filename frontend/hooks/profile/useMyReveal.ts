@@ -1,6 +1,7 @@
 import type { PublicProfile } from '@audio-dating/contracts/profile';
 import { useQuery } from '@tanstack/react-query';
-import { type ApiFailure, http } from '../../services/http';
+import type { ApiFailure } from '../../services/ApiFailure';
+import { http } from '../../services/http';
 import { useMe } from '../useMe';
 import { useOwnProfile } from './useOwnProfile';
 

@@ -1,7 +1,8 @@
 import type { Me } from '@audio-dating/contracts/account';
 import type { ProfilePatch } from '@audio-dating/contracts/profile';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { type ApiFailure, http } from '../../services/http';
+import type { ApiFailure } from '../../services/ApiFailure';
+import { http } from '../../services/http';
 import { meQuery, setMe } from '../../services/me';
 import { queryClient } from '../../services/queryClient';
 

@@ -1,7 +1,8 @@
 import type { SignedIn } from '@audio-dating/contracts/account';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState, useSyncExternalStore } from 'react';
-import { http, type ApiFailure } from '../../services/http';
+import type { ApiFailure } from '../../services/ApiFailure';
+import { http } from '../../services/http';
 import { signedOutBecause, signIn } from '../../services/session';
 
 /** Not a route's parameter, which the web app would put in its URL, and so in history and proxies' logs. */

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { TextSection } from '../../components/account/TextSection';
 import { Screen, Text } from '../../components/ui';
 import { useAuthOptions } from '../../hooks/useAuthOptions';
-import type { AccountParamList } from '../../navigation/AccountParamList';
+import type { RootParamList } from '../../navigation/RootParamList';
 
-export function LegalScreen({ route }: { route: RouteProp<AccountParamList, 'Legal'> }): ReactNode {
+export function LegalScreen({ route }: { route: RouteProp<RootParamList, 'Legal'> }): ReactNode {
   // The page's name can come from a typed address.
   const { title, summary, sections } = route.params?.page === 'terms' ? LEGAL.terms : LEGAL.privacy;
   const options = useAuthOptions();

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { PointList, type Point } from '../../components/account/PointList';
+import { PointList, type Point } from '../../components/lists/PointList';
 import { Banner, Button, Screen, Text } from '../../components/ui';
 import { useDataDownload } from '../../hooks/account/useAccountActions';
 

@@ -14,7 +14,7 @@ import { useMarkRead } from '../../hooks/chat/useMarkRead';
 import { useMatch } from '../../hooks/chat/useMatch';
 import { useThread } from '../../hooks/chat/useThread';
 import { useUnsent } from '../../hooks/chat/useUnsent';
-import type { SocialParamList } from '../../navigation/SocialParamList';
+import type { RootParamList } from '../../navigation/RootParamList';
 import { space } from '../../theme';
 
 const CLOSED = {
@@ -86,7 +86,7 @@ function EndedMatch({ matchId }: { matchId: string }): ReactNode {
   );
 }
 
-export function ChatScreen({ route }: { route: RouteProp<SocialParamList, 'Chat'> }): ReactNode {
+export function ChatScreen({ route }: { route: RouteProp<RootParamList, 'Chat'> }): ReactNode {
   const { matchId, record = false } = route.params;
   const { data: match, error, refetch } = useMatch(matchId);
   if (error?.status === 404) return <EndedMatch matchId={matchId} />;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MatchRow } from '../../components/chat/MatchRow';
-import { PagedList } from '../../components/PagedList';
+import { PagedList } from '../../components/lists/PagedList';
 import { Banner, EmptyState, Screen } from '../../components/ui';
 import { useMatches } from '../../hooks/chat/useMatches';
 import { useUnsent } from '../../hooks/chat/useUnsent';

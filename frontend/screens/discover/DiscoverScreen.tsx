@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DiscoverCard } from '../../components/discover/DiscoverCard';
-import { PagedList } from '../../components/PagedList';
+import { PagedList } from '../../components/lists/PagedList';
 import { EmptyState, IconButton, Screen } from '../../components/ui';
 import { useDiscover } from '../../hooks/discover/useDiscover';
 import { space } from '../../theme';

@@ -18,7 +18,7 @@ import {
 } from '../../components/ui';
 import { useAnswerProfile } from '../../hooks/discover/useAnswerProfile';
 import { useViewedProfile } from '../../hooks/discover/useViewedProfile';
-import type { SocialParamList } from '../../navigation/SocialParamList';
+import type { RootParamList } from '../../navigation/RootParamList';
 import { removeDiscoverCard } from '../../services/discover/discoverCache';
 import { space } from '../../theme';
 
@@ -50,11 +50,7 @@ function LikeOrPass({ profile }: { profile: PublicProfile }): ReactNode {
   );
 }
 
-export function ProfileViewScreen({
-  route,
-}: {
-  route: RouteProp<SocialParamList, 'ProfileView'>;
-}): ReactNode {
+export function ProfileViewScreen({ route }: { route: RouteProp<RootParamList, 'ProfileView'> }): ReactNode {
   const { userId, matched = false } = route.params;
   const navigation = useNavigation();
   const { data: profile, error, refetch } = useViewedProfile(userId);

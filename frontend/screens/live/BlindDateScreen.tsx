@@ -5,7 +5,7 @@ import { CallScreen } from '../../components/call/CallScreen';
 import { CallStatus } from '../../components/call/CallStatus';
 import { HangUpBar } from '../../components/call/HangUpBar';
 import { SpeakingAvatar } from '../../components/call/SpeakingAvatar';
-import { useCompact } from '../../components/call/useCompact';
+import { useCompact } from '../../hooks/useCompact';
 import { dateCaptions } from '../../components/live/dateCaptions';
 import { DateTimer } from '../../components/live/DateTimer';
 import { OwnAvatar } from '../../components/live/OwnAvatar';

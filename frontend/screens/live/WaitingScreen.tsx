@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ContinueHere } from '../../components/call/ContinueHere';
 import { Elapsed } from '../../components/call/Elapsed';
-import { useCompact } from '../../components/call/useCompact';
+import { useCompact } from '../../hooks/useCompact';
 import { GlassNote } from '../../components/live/GlassNote';
 import { Headline } from '../../components/live/Headline';
 import { OwnAvatar } from '../../components/live/OwnAvatar';

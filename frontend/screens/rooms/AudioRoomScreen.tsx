@@ -7,7 +7,7 @@ import { CallStatus } from '../../components/call/CallStatus';
 import { Elapsed } from '../../components/call/Elapsed';
 import { HangUpBar } from '../../components/call/HangUpBar';
 import { SpeakingAvatar } from '../../components/call/SpeakingAvatar';
-import { useCompact } from '../../components/call/useCompact';
+import { useCompact } from '../../hooks/useCompact';
 import { OwnAvatar } from '../../components/live/OwnAvatar';
 import { Avatar } from '../../components/media/Avatar';
 import { ReportSheet } from '../../components/safety/ReportSheet';

@@ -1,7 +1,7 @@
 import { device } from './device';
 import type { CallAudio, CallOptions } from './types';
 
-export type { CallAudio, CallOptions };
+export type { CallAudio };
 
 let call: CallAudio | null = null;
 let sound: { stop(): void } | null = null;

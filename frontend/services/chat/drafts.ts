@@ -1,5 +1,6 @@
 import { accountStorage } from '../accountStorage';
-import { ApiFailure, http } from '../http';
+import { ApiFailure } from '../ApiFailure';
+import { http } from '../http';
 import { setStored } from '../storedValues';
 
 const KEPT = 'draft';

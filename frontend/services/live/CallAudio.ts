@@ -4,7 +4,7 @@ import { followSpeech } from './speechLevels';
 import { webRtc } from './webrtc';
 import type { Microphone } from './webrtcTypes';
 
-export interface Call {
+interface Call {
   roomId: string;
   line: Line | null;
   /** Silence is still sent, since the server takes missing packets for a lost connection. */
@@ -13,7 +13,7 @@ export interface Call {
 }
 
 /** The chime's head start on the microphone. */
-export const CHIME_LEAD_MS = 200;
+const CHIME_LEAD_MS = 200;
 
 /** Holds the microphone for exactly as long as a date or an audio room lasts. */
 export class CallAudio {

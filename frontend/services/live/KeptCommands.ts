@@ -17,7 +17,7 @@ const ORDER: readonly KeptEvent[] = [
 
 const PASSING = [NO_ANSWER.code, 'unavailable', 'rate_limited'];
 
-export const RETRY_MS = 500;
+const RETRY_MS = 500;
 
 /** The latest command of each kind, sent until the server answers. None waits in line ahead of a leave. */
 export class KeptCommands {

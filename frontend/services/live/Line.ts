@@ -12,12 +12,12 @@ export interface LineHandlers {
   onFailed(failure: LineFailure): void;
 }
 
-export interface SpeechLevels {
+interface SpeechLevels {
   you: number;
   partner: number;
 }
 
-export const OPEN_WITHIN_MS = 4000;
+const OPEN_WITHIN_MS = 4000;
 
 /** One WebRTC connection to our forwarder. It is dialled once; a failed line is replaced, never repaired. */
 export class Line {

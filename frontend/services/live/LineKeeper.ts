@@ -1,6 +1,6 @@
 import { Line, type LineFailure, type LineHandlers } from './Line';
 
-export interface LineNeed {
+interface LineNeed {
   /** The line that the server holds for the member. */
   serverLineId: string | null;
   canDial: boolean;
@@ -13,7 +13,7 @@ export interface LineNeed {
 const RETRY = { firstMs: 400, slowestMs: 8000 } as const;
 
 /** How long a new line gets to be heard before it too is replaced. */
-export const PROVE_WITHIN_MS = 3000;
+const PROVE_WITHIN_MS = 3000;
 
 /** Decides when to dial: one attempt at a time, again whenever the line is not the server's, backing off. */
 export class LineKeeper {

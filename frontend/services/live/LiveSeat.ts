@@ -18,7 +18,7 @@ export interface LiveMemory {
   reportedDateId: string | null;
 }
 
-export interface LiveOutputs {
+interface LiveOutputs {
   show(view: LiveView): void;
   remember(memory: LiveMemory): void;
 }

@@ -15,7 +15,7 @@ const CUES = {
   match: { sound: match, touch: () => notificationAsync(NotificationFeedbackType.Success) },
 };
 
-export type Cue = keyof typeof CUES;
+type Cue = keyof typeof CUES;
 
 const players = new Map<Cue, AudioPlayer>();
 

@@ -23,7 +23,7 @@ import { pass } from '../../test/pass';
 import { audioSession } from '../audioSession';
 import { playCue } from './cues';
 import { live, runLiveClient } from './liveClient';
-import { selectLiveView } from './liveSlice';
+import { selectLiveView } from '../../store/live';
 import { serverClock } from './serverClock';
 import { speechLevels } from './speechLevels';
 

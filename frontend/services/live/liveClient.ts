@@ -4,7 +4,7 @@ import { accountStorage } from '../accountStorage';
 import { sessionToken } from '../sessionToken';
 import { isSocketConnected, onServerEvent, onSocketChange, sendEvent } from '../socket';
 import { LiveSeat, type LiveMemory } from './LiveSeat';
-import { liveViewChanged } from './liveSlice';
+import { liveViewChanged } from '../../store/live';
 import { onPageClosing } from './pageClosing';
 
 const MEMORY = 'live';

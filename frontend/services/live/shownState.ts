@@ -1,7 +1,7 @@
 import type { LivePhase, LiveState } from '@audio-dating/contracts/live';
 import type { ShownState, Unacknowledged, Wrapping } from './liveView';
 
-export interface LocalFacts {
+interface LocalFacts {
   unacknowledged: Unacknowledged;
   reportedDateId: string | null;
   now: number;

@@ -9,7 +9,7 @@ export interface Microphone {
   release(): void;
 }
 
-export interface AudioStat {
+interface AudioStat {
   type: string;
   audioLevel?: number;
   packetsReceived?: number;

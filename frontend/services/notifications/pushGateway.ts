@@ -3,7 +3,7 @@ import { onServerEvent } from '../socket';
 import { deviceNotifications } from './deviceNotifications';
 
 /** How audio room invites reach a member who is not looking at the app. A push vendor would plug in here. */
-export interface PushGateway {
+interface PushGateway {
   /** Signs this installation up for invites. It rejects if the system will not show them. */
   register(token: string): Promise<void>;
   /** Notifies the member of each invite and calls `handler`, until the returned function is called. */

@@ -1,4 +1,4 @@
-import type { ProfileParamList } from '../../../navigation/ProfileParamList';
+import type { RootParamList } from '../../../navigation/RootParamList';
 import type { SectionName } from '../../../store/profileDrafts';
 
 export const SECTION_ROUTES = {
@@ -9,4 +9,4 @@ export const SECTION_ROUTES = {
   shows: 'EditShows',
   basics: 'EditBasics',
   preferences: 'EditPreferences',
-} as const satisfies Record<SectionName, keyof ProfileParamList>;
+} as const satisfies Record<SectionName, keyof RootParamList>;

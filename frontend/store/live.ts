@@ -1,7 +1,7 @@
 import { createSlice, original, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { rootReducer } from '../../store';
-import { NOT_LIVE, type LiveView } from './liveView';
+import { rootReducer } from '.';
+import { NOT_LIVE, type LiveView } from '../services/live/liveView';
 
 const slice = createSlice({
   name: 'live',
@@ -13,7 +13,7 @@ const slice = createSlice({
   },
 });
 
-declare module '../../store' {
+declare module '.' {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type
   interface Slices extends WithSlice<typeof slice> {}
 }

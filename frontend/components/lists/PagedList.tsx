@@ -2,8 +2,8 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../theme';
-import { Banner, ErrorState, LoadingState, Spinner } from './ui';
+import { space } from '../../theme';
+import { Banner, ErrorState, LoadingState, Spinner } from '../ui';
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,

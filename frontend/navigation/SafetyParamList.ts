@@ -1,4 +1,0 @@
-export type SafetyParamList = {
-  RecentDates: undefined;
-  BlockedList: undefined;
-};
