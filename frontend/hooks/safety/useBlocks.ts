@@ -1,24 +1,20 @@
-import type { Page } from '@audio-dating/contracts/api';
 import type { BlockedEntry, BlockRequest } from '@audio-dating/contracts/safety';
 import {
-  queryOptions,
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
 } from '@tanstack/react-query';
 import { http } from '../../services/http';
+import { itemsOf, pagedList, withoutItems } from '../../services/paging';
 import { queryClient } from '../../services/queryClient';
 import { refreshWhoIsVisible } from '../../services/safety/refreshWhoIsVisible';
 
-const blocksQuery = queryOptions({
-  queryKey: ['blocks'],
-  queryFn: async ({ signal }) => (await http.get<Page<BlockedEntry>>('/blocks', { signal })).data.items,
-  staleTime: 0,
-});
+const blocksQuery = infiniteQueryOptions({ queryKey: ['blocks'], ...pagedList<BlockedEntry>('/blocks') });
 
-export function useBlocks(): UseQueryResult<BlockedEntry[]> {
-  return useQuery(blocksQuery);
+export function useBlocks(): UseInfiniteQueryResult<BlockedEntry[]> {
+  return useInfiniteQuery({ ...blocksQuery, select: itemsOf });
 }
 
 /** `onBlocked` is called even if the block has already taken away the screen that asked. */
@@ -36,8 +32,8 @@ export function useUnblock(): UseMutationResult<unknown, Error, string> {
   return useMutation({
     mutationFn: (id: string) => http.delete(`/blocks/${id}`),
     onSuccess(_answer, id) {
-      queryClient.setQueryData(blocksQuery.queryKey, (entries) =>
-        entries?.filter((entry) => entry.id !== id),
+      queryClient.setQueryData(blocksQuery.queryKey, (list) =>
+        withoutItems(list, (entry) => entry.id === id),
       );
       refreshWhoIsVisible();
     },

@@ -1,10 +1,13 @@
 import { type ReactNode, useState } from 'react';
-import { Button, Dialog, EmptyState, ErrorState, ListRow, LoadingState, Screen } from '../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { PagedList } from '../../components/lists/PagedList';
+import { Button, Dialog, EmptyState, ListRow, Screen } from '../../components/ui';
 import { useBlocks, useUnblock } from '../../hooks/safety/useBlocks';
 import { momentText } from '../../services/safety/momentText';
+import { space } from '../../theme';
 
 export function BlockedListScreen(): ReactNode {
-  const { data: entries, error, refetch } = useBlocks();
+  const blocks = useBlocks();
   const unblock = useUnblock();
   const [chosenId, choose] = useState<string | null>(null);
   const close = (): void => {
@@ -13,23 +16,29 @@ export function BlockedListScreen(): ReactNode {
   };
 
   return (
-    <Screen title="Blocked list" ground="page">
-      {!entries && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
-      {entries?.length === 0 && (
-        <EmptyState
-          icon="shield-checkmark-outline"
-          title="Nobody is blocked"
-          message="You can block someone from their profile, your chat or Recent dates."
-        />
-      )}
-      {entries?.map(({ id, label, at }) => (
-        <ListRow
-          key={id}
-          label={label}
-          detail={momentText(at)}
-          trailing={<Button compact variant="tint" label="Unblock" onPress={() => choose(id)} />}
-        />
-      ))}
+    <Screen title="Blocked list" ground="page" scroll={false}>
+      <PagedList
+        query={blocks}
+        label="Loading your blocked list"
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={styles.list}
+        renderItem={({ item: { id, label, at } }) => (
+          <View style={styles.row}>
+            <ListRow
+              label={label}
+              detail={momentText(at)}
+              trailing={<Button compact variant="tint" label="Unblock" onPress={() => choose(id)} />}
+            />
+          </View>
+        )}
+        empty={
+          <EmptyState
+            icon="shield-checkmark-outline"
+            title="Nobody is blocked"
+            message="You can block someone from their profile, your chat or Recent dates."
+          />
+        }
+      />
       <Dialog
         visible={chosenId !== null}
         title="Unblock this person?"
@@ -45,3 +54,5 @@ export function BlockedListScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ list: { padding: space.lg }, row: { paddingBottom: space.md } });
