@@ -5,7 +5,7 @@ import { AccessibilityInfo, BackHandler, Vibration } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { http } from '../services/http';
 import { server } from '../test/live/fakeSocket';
-import { heldMicrophones, isSendingVoice } from '../test/live/fakeWebRtc';
+import { isSendingVoice, microphones } from '../test/live/fakeWebRtc';
 import {
   getPaired,
   inSeconds,
@@ -86,7 +86,7 @@ describe('Blind Date', () => {
       await getPaired();
       server.answers['date:leave'] = never;
       fireEvent(button('Leave'), gesture);
-      expect(heldMicrophones()).toEqual([]);
+      expect(microphones).toMatchObject([{ released: true, audibleAtRelease: false }]);
       expect(screen.getByText("You've left the date")).toBeOnTheScreen();
     },
   );

@@ -1,27 +1,40 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { accountStorage } from '../../services/accountStorage';
 import { http } from '../../services/http';
 import { runLiveClient } from '../../services/live/liveClient';
 import { scheduleReminder } from '../../services/notifications/reminders';
 import { inSeconds } from '../../test/live/liveStory';
 import { pass } from '../../test/pass';
 import { readyMember, renderScreen } from '../../test/renderScreen';
+import { breakStorage } from '../../test/storage';
 import { HomeScreen } from './HomeScreen';
 
 jest.mock('../../services/socket', () => require('../../test/live/fakeSocket'));
 jest.mock('react-native-webrtc', () => require('../../test/live/fakeWebRtc'));
 jest.mock('../../services/notifications/reminders');
 
-it('counts down, sets a reminder, and turns to Join by itself', async () => {
-  const session = { startsAt: inSeconds(90), endsAt: inSeconds(3690), nextStartsAt: inSeconds(90) };
+let session, stop;
+
+async function openHome() {
+  session = { startsAt: inSeconds(90), endsAt: inSeconds(3690), nextStartsAt: inSeconds(90) };
   jest.spyOn(http, 'get').mockImplementation(async (path) => ({
     data:
       path === '/me'
         ? readyMember
         : { ...session, open: inSeconds(0) >= session.startsAt, serverNow: inSeconds(0) },
   }));
-  const stop = runLiveClient();
+  stop = runLiveClient();
   renderScreen(<HomeScreen />);
   await pass(10);
+}
+
+afterEach(() => {
+  screen.unmount();
+  stop();
+});
+
+it('counts down, sets a reminder, and turns to Join by itself', async () => {
+  await openHome();
   expect(screen.getByText('1:30')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Join queue' })).toBeDisabled();
 
@@ -34,6 +47,20 @@ it('counts down, sets a reminder, and turns to Join by itself', async () => {
 
   await pass(90_000);
   expect(screen.getByRole('button', { name: 'Join queue' })).toBeEnabled();
-  screen.unmount();
-  stop();
+});
+
+it('can be joined although the device cannot read what it stored', async () => {
+  const mend = breakStorage('getItem');
+  await openHome();
+  await pass(90_000);
+  mend();
+  expect(screen.getByRole('button', { name: 'Join queue' })).toBeEnabled();
+});
+
+it('takes the reminder setting that an earlier build stored, until it is turned', async () => {
+  await accountStorage.set('notifications', { roomInvites: false, happyHour: true });
+  await openHome();
+  fireEvent.press(screen.getByRole('switch', { name: 'Remind me', checked: true }));
+  await pass(10);
+  expect(screen.getByRole('switch', { name: 'Remind me' })).not.toBeChecked();
 });

@@ -32,7 +32,11 @@ export const mediaDevices = {
     if (!device.microphoneWorks) throw new Error('In use');
     const track = { enabled: true, released: false, stop() {} };
     microphones.push(track);
-    return { getAudioTracks: () => [track], release: () => (track.released = true) };
+    const release = () => {
+      track.released = true;
+      track.audibleAtRelease = track.enabled || openPeers().some(({ receiver }) => receiver.track.enabled);
+    };
+    return { getAudioTracks: () => [track], release };
   },
 };
 
