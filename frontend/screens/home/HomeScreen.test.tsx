@@ -28,10 +28,7 @@ async function openHome() {
   await pass(10);
 }
 
-afterEach(() => {
-  screen.unmount();
-  stop();
-});
+afterEach(() => stop());
 
 it('counts down, sets a reminder, and turns to Join by itself', async () => {
   await openHome();
