@@ -51,7 +51,7 @@ interface StaffListQuery {
   cursor: number;
 }
 
-const cursor = Joi.number().integer().min(0).default(0);
+const cursor = Joi.number().integer().min(0).empty('').default(0);
 
 export const staffListSchema: Joi.ObjectSchema<StaffListQuery> = Joi.object({ cursor });
 

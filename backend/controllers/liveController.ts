@@ -8,7 +8,7 @@ import { happyHourFor } from '../services/happyHour/sessions.ts';
 import { parse } from '../services/refusal.ts';
 import type { MemberCall } from './controller.ts';
 
-const pageQuery = Joi.object<{ cursor?: Date }>({ cursor: Joi.date().iso() });
+const pageQuery = Joi.object<{ cursor?: Date }>({ cursor: Joi.date().iso().empty('') });
 
 export function getHappyHour({ ctx, userId }: MemberCall): Promise<HappyHour> {
   return happyHourFor(ctx, userId);

@@ -17,8 +17,9 @@ import {
 } from '@audio-dating/contracts/staffSchemas';
 import { parse } from '../services/refusal.ts';
 import { actOnMember } from '../services/staff/actions.ts';
+import { listCases } from '../services/staff/cases.ts';
 import { evidenceOf, memberCase, searchMembers } from '../services/staff/members.ts';
-import { listAudit, listCases, listFlagged, listReports, overview } from '../services/staff/queues.ts';
+import { listAudit, listFlagged, listReports, overview } from '../services/staff/queues.ts';
 import type { MemberCall } from './controller.ts';
 import { idOf } from './params.ts';
 

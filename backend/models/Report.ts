@@ -47,6 +47,7 @@ schema.index({ reporterId: 1, reportedId: 1 });
 schema.index({ reportedId: 1, reporterId: 1 }, { unique: true, partialFilterExpression: { status: 'open' } });
 schema.index({ reportedId: 1, createdAt: -1 });
 schema.index({ status: 1, createdAt: -1 });
+schema.index({ reasons: 1 }, { partialFilterExpression: { status: 'open' } });
 schema.index({ heldKeys: 1 });
 schema.index({ evidenceUntil: 1 });
 

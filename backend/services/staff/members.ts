@@ -44,12 +44,9 @@ async function firstFound(text: string, count: number): Promise<string[]> {
 
 /** Members whose id is the text, or whose first name or email address starts with it. With no text, the newest. */
 export function searchMembers(text: string, offset: number): Promise<Page<MemberSummary>> {
-  const query = {
-    skip: (start: number) => ({
-      limit: async (rows: number) => (await firstFound(text, start + rows)).slice(start),
-    }),
-  };
-  return pageFrom(offset, query, async (ids) => ids.map(await loadMembers(ids)));
+  const read = async (skip: number, limit: number): Promise<string[]> =>
+    (await firstFound(text, skip + limit)).slice(skip);
+  return pageFrom(offset, read, async (ids) => ids.map(await loadMembers(ids)));
 }
 
 export async function memberCase(ctx: Context, memberId: string): Promise<MemberCase> {

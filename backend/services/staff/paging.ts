@@ -5,10 +5,10 @@ const PAGE_SIZE = 50;
 /** The page that starts `offset` rows in. `present` turns the page's rows into its items. */
 export async function pageFrom<Row, Item>(
   offset: number,
-  query: { skip(rows: number): { limit(rows: number): PromiseLike<Row[]> } },
+  read: (skip: number, limit: number) => PromiseLike<Row[]>,
   present: (rows: Row[]) => Promise<Item[]>,
 ): Promise<Page<Item>> {
-  const rows = await query.skip(offset).limit(PAGE_SIZE + 1);
+  const rows = await read(offset, PAGE_SIZE + 1);
   return {
     items: await present(rows.slice(0, PAGE_SIZE)),
     next: rows.length > PAGE_SIZE ? String(offset + PAGE_SIZE) : undefined,

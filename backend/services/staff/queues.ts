@@ -1,8 +1,6 @@
 import type { Page } from '@audio-dating/contracts/api';
-import type { ReportReason } from '@audio-dating/contracts/safety';
 import {
   type AuditItem,
-  type CaseSummary,
   type FlaggedMember,
   type Overview,
   REPORT_STATUSES,
@@ -38,37 +36,7 @@ export async function overview(): Promise<Overview> {
 export function listReports(offset: number, status?: ReportStatus): Promise<Page<StaffReport>> {
   // Naming every status lets the index give the order, so that only the page is read.
   const query = Report.find({ status: { $in: status ? [status] : REPORT_STATUSES } }).sort({ createdAt: -1 });
-  return pageFrom(offset, query.lean(), toStaffReports);
-}
-
-/** Open reports by person: underage first, then the automatically suspended, then the longest waiting. */
-export async function listCases(offset: number): Promise<Page<CaseSummary>> {
-  const autoSuspended = await Case.distinct('_id', { autoSuspended: true });
-  const query = Report.aggregate<{
-    _id: string;
-    openReports: number;
-    reasons: ReportReason[][];
-    since: Date;
-  }>()
-    .match({ status: 'open' })
-    .group({
-      _id: '$reportedId',
-      openReports: { $sum: 1 },
-      reasons: { $addToSet: '$reasons' },
-      underage: { $max: { $in: ['underage', '$reasons'] } },
-      since: { $min: '$createdAt' },
-    })
-    .addFields({ autoSuspended: { $in: ['$_id', autoSuspended] } })
-    .sort({ underage: -1, autoSuspended: -1, since: 1, _id: 1 });
-  return pageFrom(offset, query, async (rows) => {
-    const member = await loadMembers(rows.map((row) => row._id));
-    return rows.map(({ _id, openReports, reasons, since }) => ({
-      member: member(_id),
-      openReports,
-      reasons: [...new Set(reasons.flat())].sort(),
-      since: since.toISOString(),
-    }));
-  });
+  return pageFrom(offset, (skip, limit) => query.skip(skip).limit(limit).lean(), toStaffReports);
 }
 
 /** Members with open flags, the longest waiting first. */
@@ -78,16 +46,21 @@ export function listFlagged(offset: number): Promise<Page<FlaggedMember>> {
     .sort({ createdAt: 1 })
     .group({ _id: '$memberId', openFlags: { $sum: 1 }, first: { $first: '$$ROOT' } })
     .sort({ 'first.createdAt': 1, _id: 1 });
-  return pageFrom(offset, query, async (rows) => {
-    const member = await loadMembers(rows.map((row) => row._id));
-    return rows.map(({ _id, openFlags, first }) => ({
-      member: member(_id),
-      openFlags,
-      first: toStaffFlag(first),
-    }));
-  });
+  return pageFrom(
+    offset,
+    (skip, limit) => query.skip(skip).limit(limit),
+    async (rows) => {
+      const member = await loadMembers(rows.map((row) => row._id));
+      return rows.map(({ _id, openFlags, first }) => ({
+        member: member(_id),
+        openFlags,
+        first: toStaffFlag(first),
+      }));
+    },
+  );
 }
 
 export function listAudit(offset: number): Promise<Page<AuditItem>> {
-  return pageFrom(offset, AuditEntry.find().sort({ at: -1, _id: 1 }).lean(), toAuditItems);
+  const query = AuditEntry.find().sort({ at: -1, _id: 1 });
+  return pageFrom(offset, (skip, limit) => query.skip(skip).limit(limit).lean(), toAuditItems);
 }

@@ -47,7 +47,7 @@ export function like(member: HeadlessMember, toUser: string, kind = 'like') {
 
 /** Every item of a list. `between` runs after each page. */
 export async function readAll<Item>(
-  member: HeadlessMember,
+  member: Pick<HeadlessMember, 'ok'>,
   path: string,
   between?: (read: Item[]) => unknown,
 ) {

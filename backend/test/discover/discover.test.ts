@@ -145,16 +145,29 @@ test('no page, sweep or erasure reads a whole collection, or many more documents
   const moderator = await moderatorOf(cast.server.url);
   await ana.ok('PATCH', '/me/profile', { hobbies: HOBBIES });
   const [crowd] = await Promise.all([crowdOf(2000), seedThread(matchId, 200)]);
-  const closed = { context: 'profile', reason: 'fake', status: 'dismissed', createdAt: new Date() };
   await Report.insertMany(
-    crowd.slice(0, 200).map(({ _id }) => ({ ...closed, reporterId: _id, reportedId: _id })),
+    crowd.slice(0, 400).map(({ _id }, at) => ({
+      reporterId: _id,
+      reportedId: _id,
+      context: 'profile',
+      reason: 'fake',
+      reasons: ['fake'],
+      status: at % 2 ? 'open' : 'dismissed',
+      createdAt: new Date(at),
+    })),
   );
 
   const db = mongoose.connection.db!;
   // The default of 1 MB would drop the first reads.
   await db.createCollection('system.profile', { capped: true, size: 20e6 });
   await db.setProfilingLevel('all');
-  for (const path of ['/discover', '/matches', '/dates', '/blocks', `/matches/${matchId}/messages?cursor=90`])
+  for (const path of [
+    '/discover',
+    '/matches',
+    '/dates?cursor=',
+    '/blocks',
+    `/matches/${matchId}/messages?cursor=90`,
+  ])
     await ana.ok('GET', path);
   for (const list of [
     'overview',

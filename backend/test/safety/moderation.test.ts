@@ -3,10 +3,13 @@ import type { AuditItem, CaseSummary, Evidence, MemberSummary } from '@audio-dat
 import { describe, expect, test } from 'vitest';
 import { HeadlessMember } from '../../headless/HeadlessMember.ts';
 import { matchByLikes, startDate } from '../../headless/stories.ts';
+import { Case } from '../../models/Case.ts';
 import { Profile } from '../../models/Profile.ts';
+import { Report } from '../../models/Report.ts';
 import { User } from '../../models/User.ts';
 import { eraseDueAccounts } from '../../services/accounts/deletion.ts';
 import { cleanUpMedia } from '../../services/media/mediaJobs.ts';
+import { readAll } from '../chat/cast.ts';
 import { DAY_MS, keysOf, reportProfile, setStage, statusOf, urlOf } from './cast.ts';
 
 const { server, staff, member, couple, reporter, caseOf, act, filesOf } = setStage();
@@ -256,4 +259,28 @@ describe('evidence', () => {
     expect(await standingOf(subject)).toBe('deleted');
     expect((await act(subject, { action: 'dismiss' })).status).toBe(204);
   });
+});
+
+test('a backlog is paged in order: underage, automatically suspended, longest waiting', async () => {
+  await Report.deleteMany();
+  const ids = Array.from({ length: 130 }, (_, at) => `member-${1000 + at}`);
+  const about = (reportedId: string, time: number, reason = 'fake') => ({
+    reporterId: crypto.randomUUID(),
+    reportedId,
+    context: 'profile',
+    reason,
+    reasons: [reason],
+    createdAt: new Date(time),
+  });
+  // Seven at a time have waited equally long, also across the end of a page, and are stored last first.
+  await Report.insertMany([
+    ...ids.map((id, at) => about(id, Math.floor(at / 7))).reverse(),
+    about(ids[3]!, 1000, 'scam'),
+    about(ids[129]!, 1000, 'underage'),
+  ]);
+  await Case.create({ _id: ids[128], autoSuspended: true });
+
+  const cases = await readAll<CaseSummary>(await staff(), '/staff/cases');
+  expect(cases.map(({ member }) => member.userId)).toEqual([ids[129], ids[128], ...ids.slice(0, 128)]);
+  expect(cases[5]).toMatchObject({ openReports: 2, reasons: ['fake', 'scam'] });
 });
