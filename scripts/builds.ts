@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join, relative } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { CONSOLE_DIR, ROOT_DIR, WEB_APP_DIR } from '../backend/config/paths.ts';
 import { SetupError } from '../backend/config/setupError.ts';
-import { run, tool, type Command } from './run.ts';
+import { METRO_WORKERS, run, tool, type Command } from './run.ts';
 
 export interface Build {
   name: string;
@@ -16,7 +17,8 @@ const BUILDS: Build[] = [
   {
     name: 'web app',
     outDir: WEB_APP_DIR,
-    command: (outDir) => tool('expo', ['export', '--platform', 'web', '--output-dir', outDir]),
+    command: (outDir) =>
+      tool('expo', ['export', '--platform', 'web', ...METRO_WORKERS, '--output-dir', outDir]),
   },
   { name: 'console', outDir: CONSOLE_DIR, command: (outDir) => tool('vite', ['build', '--outDir', outDir]) },
 ];
@@ -42,6 +44,20 @@ function fingerprint({ outDir }: Build): string {
   return hash.digest('hex');
 }
 
+/** The server sends these in place of the originals. Brotli's two highest levels would take ten times as long. */
+function precompress(outDir: string): void {
+  for (const name of readdirSync(outDir, { recursive: true, encoding: 'utf8' })) {
+    if (!/\.(js|css|ttf|wav)$/.test(name)) continue;
+    const file = join(outDir, name);
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(bytes));
+    writeFileSync(
+      `${file}.br`,
+      brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    );
+  }
+}
+
 /** Builds beside the old output and then swaps, so that a failed or interrupted build leaves it whole. */
 async function rebuild(build: Build): Promise<void> {
   const sources = fingerprint(build);
@@ -57,6 +73,7 @@ async function rebuild(build: Build): Promise<void> {
       env: { NODE_ENV: 'production' },
     });
     if (!ok) throw new SetupError(`${output}\nThe ${build.name} did not build.`);
+    precompress(draft);
     writeFileSync(join(draft, STAMP), sources);
     const builtMeanwhile = isFresh();
     if (!builtMeanwhile) {

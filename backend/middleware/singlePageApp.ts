@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { extname, join } from 'node:path';
-import compression from 'compression';
-import express, { Router } from 'express';
+import { Router } from 'express';
+import expressStaticGzip from 'express-static-gzip';
 import { Refusal } from '../services/refusal.ts';
 
 /** Both bundlers put a hash of the content in the name of every file under these folders. */
@@ -10,15 +10,20 @@ const HASHED = /^\/(_expo\/static|assets)\//;
 /** Serves a built app. Any path that is not a file gets its page, so that links and reloads work. */
 export function singlePageApp(dir: string): Router {
   const router = Router();
-  router.use(compression());
+  // The build compresses its files, so that a crowd of first visits costs the server no work.
   router.use(
-    express.static(dir, {
+    expressStaticGzip(dir, {
       index: false,
-      setHeaders: (res) =>
-        res.set(
-          'Cache-Control',
-          HASHED.test(res.req.path) ? 'public, max-age=31536000, immutable' : 'no-cache',
-        ),
+      enableBrotli: true,
+      orderPreference: ['br'],
+      serveStatic: {
+        index: false,
+        setHeaders: (res) =>
+          res.setHeader(
+            'Cache-Control',
+            HASHED.test(res.req.url ?? '') ? 'public, max-age=31536000, immutable' : 'no-cache',
+          ),
+      },
     }),
   );
   router.get('/{*page}', (req, res, next) => {
