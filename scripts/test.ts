@@ -1,18 +1,20 @@
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { availableParallelism, tmpdir } from 'node:os';
+import { availableParallelism, constants, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pLimit from 'p-limit';
 import { ROOT_DIR } from '../backend/config/paths.ts';
 import { exitAfter, SetupError } from '../backend/config/setupError.ts';
 import { buildApps } from './builds.ts';
 import { ensureChromium } from './chromium.ts';
-import { run, TO_TERMINAL, tool, type Command } from './run.ts';
+import { run, TO_TERMINAL, tool, type Command, type RunOptions } from './run.ts';
 import { countTests, summary, type Tally } from './tally.ts';
 
 interface Step {
   name: string;
   command: Command;
   cwd?: string;
+  /** It writes a JSON report of its tests. Any other step is a check, which only passes or fails. */
+  hasTests?: boolean;
   prepare?(): Promise<unknown>;
 }
 
@@ -24,76 +26,95 @@ const tsc = (project: string): Step => ({
   name: 'types',
   command: tool('typescript', ['-p', project], 'tsc'),
 });
-const vitest = (name: string): Command =>
-  tool('vitest', [
+const vitest = (name: string): Step => ({
+  name,
+  hasTests: true,
+  command: tool('vitest', [
     'run',
     `--project=${name}`,
     '--reporter=default',
     '--reporter=json',
     `--outputFile.json=${reportOf(name)}`,
-  ]);
+  ]),
+});
 const PACKAGES = ['contracts', 'backend', 'frontend', 'admin-panel', 'scripts', 'bench', 'e2e'];
 
-/** These run side by side, and print only when they fail. */
-const CHECKS: Step[] = [
-  { name: 'format', command: tool('prettier', ['--check', '.']) },
+/** These run first, one to a core, and print only when they fail. */
+const SIDE_BY_SIDE: Step[] = [
+  {
+    name: 'app',
+    hasTests: true,
+    command: tool('jest', ['--ci', '--json', `--outputFile=${reportOf('app')}`]),
+    cwd: 'frontend',
+  },
   { name: 'lint', command: tool('eslint', ['--max-warnings=0', '.']) },
   tsc('.'),
   tsc('frontend'),
   tsc('admin-panel'),
+  { name: 'format', command: tool('prettier', ['--check', '.']) },
   { name: 'imports', command: tool('dependency-cruiser', PACKAGES, 'depcruise') },
 ];
 
-/** These run one at a time, since tests of live audio suffer on a busy machine. */
-const SUITES: Step[] = [
-  { name: 'server', command: vitest('server'), prepare: buildApps },
-  {
-    name: 'app',
-    command: tool('jest', ['--ci', '--json', `--outputFile=${reportOf('app')}`]),
-    cwd: 'frontend',
-  },
-  { name: 'native', command: vitest('native') },
+/** These follow one at a time, since tests of live audio suffer on a busy machine. */
+const LIVE: Step[] = [
+  { ...vitest('server'), prepare: buildApps },
   {
     name: 'browser',
+    hasTests: true,
     command: tool('@playwright/test', ['test', '--reporter=list,json'], 'playwright'),
     prepare: ensureChromium,
   },
 ];
 
+/** This waits on no clock, so it runs throughout on whatever the others leave idle. */
+const IN_THE_GAPS: Step[] = [vitest('native')];
+
 const secondsSince = (start: number): string => `${Math.round((performance.now() - start) / 1000)} s`;
 
-async function check({ name, command }: Step): Promise<Tally> {
+async function runStep({ name, command, cwd = '.', hasTests }: Step, options?: RunOptions): Promise<Tally> {
   const start = performance.now();
-  const { ok, output } = await run(command);
-  console.log(
-    `${ok ? 'ok' : `${output}\nFAILED`}  ${name}: ${command.slice(2).join(' ')} (${secondsSince(start)})`,
-  );
-  return { name, passed: 0, failed: ok ? 0 : 1, skipped: 0 };
+  const report = reportOf(name);
+  const env = { PLAYWRIGHT_JSON_OUTPUT_FILE: report };
+  const { ok, output } = await run(command, { cwd: join(ROOT_DIR, cwd), env, ...options });
+  const what = name === 'types' ? `${name} of ${command.at(-1)}` : name;
+  console.log(`${ok ? 'ok' : `${output}\nFAILED`}  ${what} (${secondsSince(start)})`);
+  if (!hasTests) return { name, passed: 0, failed: ok ? 0 : 1, skipped: 0 };
+  return { name, ...countTests(existsSync(report) ? readFileSync(report, 'utf8') : undefined, ok) };
 }
 
-async function suite({ name, command, cwd = '.', prepare }: Step): Promise<Tally> {
-  const start = performance.now();
-  console.log(`\n== ${name} tests ==`);
-  const report = reportOf(name);
-  const options = { cwd: join(ROOT_DIR, cwd), env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report } };
-  const ok = await Promise.resolve(prepare?.())
-    .then(async () => (await run(command, { ...options, stdio: TO_TERMINAL })).ok)
-    .catch((error: Error) => (console.error(error.message), false));
-  console.log(`${ok ? 'ok' : 'FAILED'}  ${name} (${secondsSince(start)})`);
-  return { name, ...countTests(existsSync(report) ? readFileSync(report, 'utf8') : undefined, ok) };
+/** Resolves to the reason if the step cannot run. */
+async function prepare(step: Step): Promise<string | undefined> {
+  return step.prepare?.().then(
+    () => undefined,
+    (error: Error) => error.message,
+  );
+}
+
+async function runLive(step: Step, obstacle: string | undefined): Promise<Tally> {
+  console.log(`\n== ${step.name} tests ==`);
+  if (obstacle === undefined) return runStep(step, { stdio: TO_TERMINAL });
+  console.error(`${obstacle}\nFAILED  ${step.name}`);
+  return { name: step.name, ...countTests(undefined, false) };
 }
 
 await exitAfter(async () => {
   const asked = process.argv.slice(2);
-  const names = [...new Set([...CHECKS, ...SUITES].map(({ name }) => name))];
+  const names = [...new Set([...SIDE_BY_SIDE, ...LIVE, ...IN_THE_GAPS].map(({ name }) => name))];
   if (!asked.every((name) => names.includes(name))) {
     throw new SetupError(`Usage: npm test -- [STEP...]\nSTEP is one of: ${names.join(', ')}`);
   }
   const isAsked = ({ name }: Step): boolean => asked.length === 0 || asked.includes(name);
 
+  const priority = constants.priority.PRIORITY_LOW;
+  const inTheGaps = Promise.all(IN_THE_GAPS.filter(isAsked).map((step) => runStep(step, { priority })));
+  const live = LIVE.filter(isAsked);
   const limit = pLimit(availableParallelism());
-  const tallies = await Promise.all(CHECKS.filter(isAsked).map((step) => limit(() => check(step))));
-  for (const step of SUITES.filter(isAsked)) tallies.push(await suite(step));
+  const [obstacles, tallies] = await Promise.all([
+    Promise.all(live.map((step) => limit(prepare, step))),
+    Promise.all(SIDE_BY_SIDE.filter(isAsked).map((step) => limit(runStep, step))),
+  ]);
+  for (const [at, step] of live.entries()) tallies.push(await runLive(step, obstacles[at]));
+  tallies.push(...(await inTheGaps));
 
   console.log(`\nTook ${secondsSince(0)}.\n${summary(tallies)}`);
   process.exitCode = tallies.some(({ failed }) => failed > 0) ? 1 : 0;

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { METRO_WORKERS } from '../../scripts/run.ts';
 import { APP_DIR, expo, scratchFolder } from './expo.ts';
 
 /** What browsers and Node have, and Hermes with Expo's polyfills does not. Nothing else would catch these. */
@@ -35,7 +36,18 @@ function modulesOf(platform: string): string[] {
 // Compiling to bytecode proves the syntax and every regular expression, but the compiler is not built for Arm Linux.
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
 beforeAll(() =>
-  expo(['export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', out, ...bytecode]),
+  expo([
+    'export',
+    '-p',
+    'ios',
+    '-p',
+    'android',
+    '--source-maps',
+    ...METRO_WORKERS,
+    '--output-dir',
+    out,
+    ...bytecode,
+  ]),
 );
 
 describe.each(['ios', 'android'])('the %s bundle', (platform) => {
