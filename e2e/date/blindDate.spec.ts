@@ -1,7 +1,7 @@
 import { STARTERS } from '@audio-dating/contracts/starters';
 import type { Page } from '@playwright/test';
 import { expectSilence, expectToHear, lineCounts, liveMicrophones } from '../support/audio.ts';
-import { expectAccessible } from '../support/fixtures.ts';
+import { expectAccessible, IN_MOTION } from '../support/fixtures.ts';
 import {
   button,
   expect,
@@ -36,7 +36,7 @@ test('acceptance 3: two queued members enter a blind date at 3:00, with no name 
   openCouple,
 }) => {
   const prepare = (page: Page) => page.addInitScript(noteFirstCountdown);
-  const { ada, ben } = await openCouple({ ada: { prepare }, ben: { prepare } });
+  const { ada, ben } = await openCouple({ ada: { prepare, ...IN_MOTION }, ben: { prepare } });
   await pairUp(ada, ben);
 
   for (const [{ page }, partner] of [

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { moderatorOf } from '../../backend/headless/HeadlessAccount.ts';
 import { expectSilence, expectToHear, installAudioProbe, liveMicrophones } from '../support/audio.ts';
 import { SMALL_PHONE } from '../support/browser.ts';
-import { expectAccessible } from '../support/fixtures.ts';
+import { expectAccessible, IN_MOTION } from '../support/fixtures.ts';
 import {
   button,
   enlargeText,
@@ -33,7 +33,7 @@ async function expectLeaveToWork(page: Page) {
 test('Leave while live is first for the keyboard; Back does not leave; an early Reveal offers only Pass', async ({
   startDate,
 }) => {
-  const { page, ben } = await startDate();
+  const { page, ben } = await startDate({ ada: IN_MOTION });
   await expectToHear(page, 'high');
   await page.goBack();
   await expect(page.getByText('To end the call, tap Leave.')).toBeVisible();

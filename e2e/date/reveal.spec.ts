@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import { liveMicrophones } from '../support/audio.ts';
-import { expectAccessible } from '../support/fixtures.ts';
+import { expectAccessible, IN_MOTION } from '../support/fixtures.ts';
 import { button, expect, expectReveal, expectWaiting, matchesOf, pairUp, test } from './dating.ts';
 
 test.use({ serverEnv: { DATE_SECONDS: '7', REVEAL_SECONDS: '14' } });
 
 test('acceptance 5: both press Match, and the match is in both Matches tabs', async ({ openCouple }) => {
-  const { ada, ben } = await openCouple({ ben: { context: { reducedMotion: 'reduce' } } });
+  const { ada, ben } = await openCouple({ ada: IN_MOTION });
   await pairUp(ada, ben);
   await expectReveal(ben.page, 'Ada');
   await expect(ben.page.getByTestId('unveiling')).toHaveCount(0, { timeout: 500 });

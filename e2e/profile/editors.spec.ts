@@ -1,6 +1,6 @@
 import { makePhoto } from '../../backend/headless/sampleMedia.ts';
 import { CHARACTERS, HOSTILE } from '../../backend/test/profiles/scripts.ts';
-import { expect, expectAccessible, screenshot, test } from '../support/fixtures.ts';
+import { expect, expectAccessible, IN_MOTION, screenshot, test } from '../support/fixtures.ts';
 import { button, expectSaved, FULL, HOME, RETIRED, SUNDAY } from './samples.ts';
 
 async function drag(page, from: number, to: number) {
@@ -110,7 +110,7 @@ test('a prompt is written, and keeps its answer when the question changes', asyn
 });
 
 test('prompts are reordered by drag and by button, and a removal is undone', async ({ openMember }) => {
-  const { page, member } = await openMember({ ...FULL, path: '/app/edit-prompts' });
+  const { page, member } = await openMember({ ...FULL, ...IN_MOTION, path: '/app/edit-prompts' });
   const cards = page.getByRole('listitem');
   await expect(cards).toHaveCount(3);
   await expect(button(page, 'Answer this one')).toBeHidden();

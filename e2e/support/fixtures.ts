@@ -20,6 +20,9 @@ export interface PageOptions extends BrowserOptions {
   prepare?: (page: Page) => unknown;
 }
 
+/** Pages ask for reduced motion, since drawing it without a GPU is half of a date's work. This is the usual way. */
+export const IN_MOTION: PageOptions = { context: { reducedMotion: 'no-preference' } };
+
 interface Fixtures {
   /** Settings for the server, as in `test.use({ serverEnv: { DATE_SECONDS: '8' } })`. */
   serverEnv: Env;
@@ -99,6 +102,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       const own = microphone || args ? await launchChromium({ microphone, args }) : undefined;
       const context = await (own ?? browser).newContext({
         ...PHONE_CONTEXT,
+        reducedMotion: 'reduce',
         ...(microphone === 'denied' && { permissions: [] }),
         baseURL: url,
         storageState: token ? signedIn(url, token) : undefined,

@@ -7,6 +7,8 @@ import { PHONE, SMALL_PHONE } from './browser.ts';
 export async function expectAccessible(page: Page) {
   const violations = async () => {
     const found = await new AxeBuilder({ page })
+      // The other way opens a second page for each check, for the sake of frames, which the apps do not have.
+      .setLegacyMode()
       .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
       .analyze();
     return found.violations.flatMap(({ id, nodes }) =>

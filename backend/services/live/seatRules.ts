@@ -17,7 +17,7 @@ export function toIdle(seat: Seat, notice: LiveNotice | null = null): Seat {
   return { ...seat, activity: 'idle', place: null, callId: null, notice, nobodyFits: false };
 }
 
-export function toWaiting(seat: Seat, place: QueuePlace, notice: LiveNotice | null = null): Seat {
+function toWaiting(seat: Seat, place: QueuePlace, notice: LiveNotice | null = null): Seat {
   return { ...toIdle(seat, notice), activity: 'waiting', place };
 }
 
@@ -33,7 +33,7 @@ export function isHeldBy(seat: Seat, device: Pick<SeatDevice, 'sessionId' | 'dev
   return seat.device?.sessionId === device.sessionId && seat.device.deviceId === device.deviceId;
 }
 
-export function isAttending(seat: Seat): boolean {
+function isAttending(seat: Seat): boolean {
   return Boolean(seat.device?.socketId && seat.device.foreground);
 }
 
