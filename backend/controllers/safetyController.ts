@@ -9,13 +9,13 @@ import type { MemberCall } from './controller.ts';
 import { idOf } from './params.ts';
 
 export async function cutReportedDate({ ctx, userId, req }: MemberCall): Promise<void> {
-  const { context, contextId } = parse(reportSchema, req.body);
-  if (context === 'date' && contextId) await ctx.live.cut(userId, contextId);
+  const { error, value } = reportSchema.required().validate(req.body);
+  if (!error && value.context === 'date' && value.contextId) await ctx.live.cut(userId, value.contextId);
 }
 
 export async function cutBlockedDate({ ctx, userId, req }: MemberCall): Promise<void> {
-  const request = parse(blockSchema, req.body);
-  if ('dateId' in request) await ctx.live.cut(userId, request.dateId);
+  const { error, value } = blockSchema.required().validate(req.body);
+  if (!error && 'dateId' in value) await ctx.live.cut(userId, value.dateId);
 }
 
 export function postReport({ ctx, userId, req }: MemberCall): Promise<void> {
