@@ -25,8 +25,8 @@ export interface ForwarderStats {
 export class BadOffer extends Error {}
 
 /**
- * Copies audio between two lines while they are joined. Commands apply in the order given, resolve once they
- * are in force, and ignore lines that are gone.
+ * Copies audio between two lines while they are joined. Commands apply in the order given, though they may pass
+ * a waiting dial. They resolve once they are in force, and ignore lines that are gone.
  */
 export interface Forwarder {
   /** Answers a client's offer. Rejects with `BadOffer`, or with another error while the forwarder is down. */

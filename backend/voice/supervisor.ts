@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { pathToFileURL } from 'node:url';
+import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import { BadOffer, type Forwarder, type ForwarderStats, type LineEvent } from './forwarder.ts';
 import type { Command, ListenOptions, Report, Result } from './messages.ts';
@@ -14,6 +15,9 @@ const PULSE_MS = 1000;
 /** Counted in pulses rather than time, so that a stall of the server itself is not blamed on the forwarder. */
 const HUNG_AFTER_PULSES = 5;
 
+/** A dial holds up the forwarder's thread for some milliseconds, so the rest wait here, behind audio and Leave. */
+const DIALS_AT_ONCE = 4;
+
 const DOWN: Result = { failure: { message: 'The audio forwarder is not running.', badOffer: false } };
 
 /** Runs the forwarder as a child process, and starts it again on the same port if it crashes or hangs. */
@@ -24,6 +28,7 @@ class Supervisor implements Forwarder {
   private silentPulses = 0;
   private timer: NodeJS.Timeout | undefined;
   private readonly waiting: ((result: Result) => void)[] = [];
+  private readonly dialling = pLimit(DIALS_AT_ONCE);
   private readonly lineIds = new Set<string>();
   private readonly listeners: ((event: LineEvent) => void)[] = [];
 
@@ -61,8 +66,10 @@ class Supervisor implements Forwarder {
 
   async dial(offerSdp: string): Promise<{ lineId: string; sdp: string }> {
     const lineId = randomUUID();
-    this.lineIds.add(lineId);
-    const { sdp, failure } = await this.command({ type: 'dial', lineId, sdp: offerSdp });
+    const { sdp, failure } = await this.dialling(() => {
+      this.lineIds.add(lineId);
+      return this.command({ type: 'dial', lineId, sdp: offerSdp });
+    });
     if (sdp) return { lineId, sdp };
     this.lineIds.delete(lineId);
     throw failure?.badOffer ? new BadOffer(failure.message) : new Error(failure?.message);

@@ -1,11 +1,27 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { until } from '../../headless/until.ts';
 import { BadOffer } from '../../voice/forwarder.ts';
 import { more, startRig } from './rig.ts';
 
 describe.concurrent('the forwarder’s process', () => {
+  test('closes a line ahead of a crowd of dials that came first', async ({ onTestFinished }) => {
+    const rig = await startRig();
+    onTestFinished(rig.stop);
+    const leaver = await rig.open();
+    const offers = Array.from({ length: 30 }, () => rig.newLine().offerSdp);
+
+    let answered = 0;
+    const dials = offers.map((offer) => rig.forwarder.dial(offer).then(() => answered++));
+    await setImmediate();
+    await rig.forwarder.close(leaver.id);
+    expect(answered).toBeLessThan(offers.length / 2);
+    await Promise.all(dials);
+    expect(await rig.forwarder.stats()).toMatchObject({ lines: offers.length });
+  });
+
   test('is started again on the same port after a crash, and every line is told closed', async ({
     onTestFinished,
   }) => {
