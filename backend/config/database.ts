@@ -1,6 +1,7 @@
 import mongoose, { mongo } from 'mongoose';
 import type { Logger } from 'pino';
 import { migrations } from '../migrations/index.ts';
+import './closedSocketGuard.ts';
 import { startLocalMongo } from './localMongo.ts';
 import { migrate } from './migrate.ts';
 import type { Settings } from './settings.ts';
@@ -62,7 +63,7 @@ export function database(): mongo.Db {
 
 export function isDatabaseUp(): Promise<boolean> {
   return database()
-    .command({ ping: 1 }, { timeoutMS: 2000 })
+    .command({ ping: 1 }, { signal: AbortSignal.timeout(2000) })
     .then(
       () => true,
       () => false,
