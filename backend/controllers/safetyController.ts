@@ -10,12 +10,13 @@ import { idOf } from './params.ts';
 
 export async function cutReportedDate({ ctx, userId, req }: MemberCall): Promise<void> {
   const { error, value } = reportSchema.required().validate(req.body);
-  if (!error && value.context === 'date' && value.contextId) await ctx.live.cut(userId, value.contextId);
+  if (!error && value.context === 'date' && value.contextId)
+    await ctx.live.cut(userId, value.contextId, 'reported');
 }
 
 export async function cutBlockedDate({ ctx, userId, req }: MemberCall): Promise<void> {
   const { error, value } = blockSchema.required().validate(req.body);
-  if (!error && 'dateId' in value) await ctx.live.cut(userId, value.dateId);
+  if (!error && 'dateId' in value) await ctx.live.cut(userId, value.dateId, 'removed');
 }
 
 export function postReport({ ctx, userId, req }: MemberCall): Promise<void> {

@@ -7,7 +7,7 @@ interface Address {
   limit?: RateLimitName;
   /** Leaves the request stream unread for the controller. Other routes get a parsed JSON body. */
   raw?: true;
-  /** What must not wait for the database. It runs on the token's signature alone, and leaves refusing to what follows. */
+  /** What must not wait for the database. It runs on the token's signature alone, and must not refuse the body. */
   first?: Controller<MemberCall>;
 }
 

@@ -14,8 +14,8 @@ export interface Notifier {
 
 /** What other areas may do to queues, dates and audio rooms. Each call is harmless when nothing is live. */
 export interface LiveControl {
-  /** Cuts a date's audio at once and without the database, if the member is on it. Call it before any write. */
-  cut(userId: string, dateId: string): Promise<void>;
+  /** Ends a date that the member is on, with no Reveal. Its audio stops at once, and nothing waits for the database. */
+  cut(userId: string, dateId: string, reason: 'reported' | 'removed'): Promise<void>;
   /** Ends the two members' date, Reveal or room. `userId` is the one who acted. */
   separate(userId: string, otherId: string, cause: 'reported' | 'blocked' | 'unmatched'): Promise<void>;
   /** Takes a suspended, banned or deleted member out of the queue, their date, Reveal or room. */

@@ -13,7 +13,7 @@ interface Entry<Item> {
  * What a member has written and the server does not have yet. Each item has a key of its own on the device, so a
  * write never touches an item that another browser tab added, or one that could not be read.
  */
-export class StoredItems<Item, Whole = Item[]> {
+export class StoredItems<Item> {
   /** By id, oldest first. */
   readonly items = createSignal<ReadonlyMap<string, Item>>(new Map());
   private entries = new Map<string, Entry<Item>>();
@@ -23,11 +23,7 @@ export class StoredItems<Item, Whole = Item[]> {
   private session = 0;
   private readonly inTurn = createTurns();
 
-  /** Earlier builds kept all the items as one value under `name`. `split` gives its items with their ids. */
-  constructor(
-    private readonly name: string,
-    private readonly split: (whole: Whole) => [id: string, item: Item][],
-  ) {
+  constructor(private readonly name: string) {
     sessionToken.subscribe(() => {
       this.session += 1;
       this.unstored = new Map();
@@ -86,30 +82,15 @@ export class StoredItems<Item, Whole = Item[]> {
     const found = new Map<string, Entry<Item>>();
     try {
       const ids = await accountStorage.idsUnder(this.name);
-      const reads = await Promise.allSettled([
-        this.splitWhole(ids, found),
-        ...ids.map(async (id) => {
+      const reads = await Promise.allSettled(
+        ids.map(async (id) => {
           const entry = await accountStorage.read<Entry<Item>>(`${this.name}.${id}`);
           if (entry) found.set(id, entry);
         }),
-      ]);
+      );
       return { found, complete: reads.every(({ status }) => status === 'fulfilled') };
     } catch {
       return { found, complete: false };
     }
-  }
-
-  /** The whole goes only once each of its items has its own key. */
-  private async splitWhole(storedIds: string[], found: Map<string, Entry<Item>>): Promise<void> {
-    const whole = await accountStorage.read<Whole>(this.name);
-    if (!whole) return;
-    const stored = await Promise.all(
-      this.split(whole).map(async ([id, item], at) => {
-        if (storedIds.includes(id) || this.unstored.has(id)) return true;
-        found.set(id, { at, item });
-        return accountStorage.set(`${this.name}.${id}`, { at, item });
-      }),
-    );
-    if (stored.every(Boolean)) await accountStorage.set(this.name, null);
   }
 }

@@ -86,7 +86,7 @@ export class GenderIndex {
         fours ^= twos & carry;
         twos ^= carry;
       }
-      for (;;) {
+      while (best < ceiling) {
         // Subtracts one more than the best from all counters at once. Those that must borrow are no better.
         const wanted = best + 1;
         let borrow = wanted & 1 ? ~ones : 0;

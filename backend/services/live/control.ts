@@ -3,7 +3,7 @@ import { BlindDate, BUSY_PHASES } from '../../models/BlindDate.ts';
 import { UNSETTLED } from '../../models/callSeat.ts';
 import { LiveSeat } from '../../models/LiveSeat.ts';
 import type { LiveControl } from '../context.ts';
-import { cutAudio, leaveDate, setReportSheet } from '../dates/dateCommands.ts';
+import { cutAudio, leaveDate } from '../dates/dateCommands.ts';
 import { dates } from '../dates/dates.ts';
 import { leaveQueue } from '../happyHour/queue.ts';
 import { leaveRoom } from '../rooms/roomCommands.ts';
@@ -12,6 +12,7 @@ import { refresh } from './calls.ts';
 import type { LiveContext } from './liveContext.ts';
 import { toIdle } from './seatRules.ts';
 import { changeSeat, readSeat } from './seats.ts';
+import { insist } from './turns.ts';
 
 type Members = { $all: string[] };
 
@@ -38,11 +39,12 @@ async function endRooms(live: LiveContext, userId: string, members: Members): Pr
 /** What the other areas may do to queues, dates and rooms. `live` is a function because each needs the other. */
 export function createControl(current: () => LiveContext): LiveControl {
   return {
-    async cut(userId, dateId) {
+    async cut(userId, dateId, reason) {
       const live = current();
       if (!(await cutAudio(live, userId, 'date', dateId))) return;
-      // Should the report that follows be slow to arrive, the date must not run on into a Reveal.
-      setReportSheet(live, userId, dateId, true).catch(() => undefined);
+      // The report or block may yet be slow or refused, and the date must not run on in silence or into a Reveal.
+      const end = (): Promise<unknown> => dates.commit(live, dateId, { type: 'separate', userId, reason });
+      insist(live.stopped, end).catch(() => undefined);
     },
 
     async separate(userId, otherId, cause) {

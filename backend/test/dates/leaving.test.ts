@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { moderatorOf } from '../../headless/HeadlessAccount.ts';
+import { RATE_LIMITS } from '../../middleware/rateLimit.ts';
 import { BlindDate } from '../../models/BlindDate.ts';
 import { aFewRounds, expectNoAudio, outcome, stallableDatabase, useStage } from './stage.ts';
 
@@ -74,6 +75,16 @@ describe('audio stops whatever the clients do', () => {
     });
     await leaving;
     expect(await ada.waitForPhase('reveal')).toMatchObject({ ending: 'youLeft', canMatch: false });
+  });
+
+  test('a report past the rate limit still ends the date, with no Reveal', async () => {
+    const { ada, ben, dateId } = await stubbornDate();
+    const { count } = RATE_LIMITS.report.member;
+    await Promise.all(Array.from({ length: count }, () => ada.call('POST', '/reports', {})));
+    await expect(reportOf(ada, dateId)).rejects.toThrow('429');
+    expect(await ben.waitFor('date:ended')).toEqual({ dateId, reason: 'ended' });
+    await expectNoAudio(ada, ben);
+    expect(reveals(ada, ben)).toEqual([]);
   });
 
   test.each([

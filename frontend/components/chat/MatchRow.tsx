@@ -29,7 +29,11 @@ export function MatchRow({ match, onPress }: { match: MatchSummary; onPress(): v
           <Text variant="button" numberOfLines={1} style={styles.name}>
             {partner.firstName}
           </Text>
-          {partner.demo && (<Text variant="tiny" color="primary">Demo</Text>)}
+          {partner.demo && (
+            <Text variant="tiny" color="primary">
+              Demo
+            </Text>
+          )}
           <Text variant="caption" color="secondary" style={styles.when}>
             {when}
           </Text>

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MeScreen } from '../../screens/me/MeScreen';
+import { accountStorage } from '../../services/accountStorage';
 import { ApiFailure, NO_ANSWER } from '../../services/ApiFailure';
 import { setMe } from '../../services/me';
 import { store } from '../../store';
@@ -108,6 +109,17 @@ describe('what matters', () => {
     await open(step);
     await expectContinueToSend({ whatMatters: 'Time together' });
     expect(store.getState().profileDrafts.drafts.whatMatters).toBeUndefined();
+  });
+
+  test('a draft that the first read missed is shown, not overwritten', async () => {
+    await open(<MeScreen />);
+    screen.unmount();
+    await accountStorage.set('profileDrafts.whatMatters', {
+      at: 1,
+      item: { whatMatters: 'From another tab' },
+    });
+    await open(step, { whatMatters: 'Saved' });
+    expect(await screen.findByDisplayValue('From another tab')).toBeOnTheScreen();
   });
 
   test("another device's change shows, unless the member has typed", async () => {

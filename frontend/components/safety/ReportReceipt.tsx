@@ -6,7 +6,9 @@ import { NoticeCard } from './NoticeCard';
 
 function betweenYou({ context, block }: ReportRequest): string {
   if (context === 'date') return "You won't be paired with this person or see them again.";
-  return block ? "The person you reported can't see or contact you any more." : 'You can block them at any time.';
+  return block
+    ? "The person you reported can't see or contact you any more."
+    : 'You can block them at any time.';
 }
 
 /** Says what happens next, and promises nothing that the server has not yet been told. */

@@ -22,12 +22,10 @@ const DEFAULTS: NotificationSettings = { roomInvites: true, happyHour: false };
 
 const nameOf = (setting: keyof NotificationSettings): string => `notifications.${setting}`;
 
-/** Each has its own key, so that turning one never writes the other. Earlier builds kept them as one value. */
+/** Each has its own key, so that turning one never writes the other. */
 function useSetting(setting: keyof NotificationSettings): boolean | undefined {
-  const [own] = useStored<boolean>(nameOf(setting));
-  const [whole] = useStored<NotificationSettings>('notifications');
-  if (own === undefined || whole === undefined) return undefined;
-  return own ?? (whole ?? DEFAULTS)[setting];
+  const [stored] = useStored<boolean>(nameOf(setting));
+  return stored === null ? DEFAULTS[setting] : stored;
 }
 
 /** The settings belong to the device, since it raises the notifications itself. */

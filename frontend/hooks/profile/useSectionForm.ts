@@ -3,10 +3,10 @@ import { profilePatchSchema } from '@audio-dating/contracts/profileSchemas';
 import { joiResolver } from '@hookform/resolvers/joi';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { draftOf, keepDraft } from '../../services/profile/drafts';
+import { draftOf, keepDraft, restoreDrafts } from '../../services/profile/drafts';
 import { changesFrom, sectionOf } from '../../services/profile/sections';
-import type { Draft, SectionName } from '../../store/profileDrafts';
-import { useDrafts } from './useDrafts';
+import { useAppSelector } from '../../store';
+import { type Draft, type SectionName, selectDrafts } from '../../store/profileDrafts';
 import { useSavedProfile } from './useOwnProfile';
 
 export type SectionForm = UseFormReturn<Draft, unknown, ProfilePatch>;
@@ -21,7 +21,7 @@ const resolver = joiResolver(profilePatchSchema, {
 /** A section's form, under the server's own rules. Every change is kept as a draft. */
 export function useSectionForm(section: SectionName): SectionForm {
   const saved = sectionOf(useSavedProfile(), section);
-  const restored = useDrafts() !== null;
+  const restored = useAppSelector((state) => selectDrafts(state) !== null);
   const form = useForm<Draft, unknown, ProfilePatch>({
     resolver,
     mode: 'onChange',
@@ -41,7 +41,9 @@ export function useSectionForm(section: SectionName): SectionForm {
     if (draftOf(section)) void form.trigger();
   });
   const savedVersion = JSON.stringify(saved);
-  useEffect(() => follow(), [savedVersion, restored]);
+  useEffect(() => follow(), [savedVersion]);
+  // The device may hold a draft that an earlier read missed, or that another tab wrote.
+  useEffect(() => void restoreDrafts().then(() => follow()), []);
 
   return form;
 }

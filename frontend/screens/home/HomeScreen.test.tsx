@@ -54,8 +54,8 @@ it('can be joined although the device cannot read what it stored', async () => {
   expect(screen.getByRole('button', { name: 'Join queue' })).toBeEnabled();
 });
 
-it('takes the reminder setting that an earlier build stored, until it is turned', async () => {
-  await accountStorage.set('notifications', { roomInvites: false, happyHour: true });
+it('shows the stored reminder setting, until it is turned', async () => {
+  await accountStorage.set('notifications.happyHour', true);
   await openHome();
   fireEvent.press(screen.getByRole('switch', { name: 'Remind me', checked: true }));
   await pass(10);

@@ -4,6 +4,8 @@ import { http } from '../http';
 import { setStored } from '../storedValues';
 
 const KEPT = 'draft';
+/** By the server's own codes, since a proxy can answer 404 too. */
+const ENDED = ['match_ended', 'not_found'];
 
 /** The name under which the text being typed in a chat is stored. */
 export const draftName = (matchId: string): string => `${KEPT}.${matchId}`;
@@ -16,7 +18,7 @@ export function forgetDraft(matchId: string): void {
 export async function forgetEndedDrafts(): Promise<void> {
   for (const matchId of await accountStorage.idsUnder(KEPT).catch(() => [])) {
     await http.get(`/matches/${matchId}`).catch((error: unknown) => {
-      if (error instanceof ApiFailure && error.status === 404) forgetDraft(matchId);
+      if (error instanceof ApiFailure && ENDED.includes(error.code)) forgetDraft(matchId);
     });
   }
 }

@@ -12,7 +12,7 @@ import { receiveMessage } from './chatCache';
 
 const RETRY_MS = 5000;
 
-const outbox = new StoredItems<UnsentMessage>('outbox', (all) => all.map((each) => [each.clientId, each]));
+const outbox = new StoredItems<UnsentMessage>('outbox');
 const unsent = (): UnsentMessage[] => [...outbox.items.get().values()];
 const change = (message: UnsentMessage): Promise<void> => outbox.replace(message.clientId, message);
 

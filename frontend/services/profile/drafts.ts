@@ -2,14 +2,13 @@ import { store } from '../../store';
 import {
   type Draft,
   draftChanged,
-  type Drafts,
   draftsRestored,
   type SectionName,
   selectDrafts,
 } from '../../store/profileDrafts';
 import { StoredItems } from '../StoredItems';
 
-const kept = new StoredItems<Draft, Drafts>('profileDrafts', Object.entries);
+const kept = new StoredItems<Draft>('profileDrafts');
 
 /** Storage that cannot be read does not lock the member out of their editors: the next call tries again. */
 export async function restoreDrafts(): Promise<void> {

@@ -21,9 +21,7 @@ export type Receipt = { report: KeptReport } & (
 export const receipt = createSignal<Receipt | null>(null);
 
 /** The reports that are kept on the device, and would go with it at sign-out. */
-export const keptReports = new StoredItems<KeptReport>('reports', (all) =>
-  all.map((report) => [report.clientId, report]),
-);
+export const keptReports = new StoredItems<KeptReport>('reports');
 
 const inTurn = createTurns();
 let retry: ReturnType<typeof setTimeout> | undefined;
