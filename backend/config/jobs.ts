@@ -1,5 +1,5 @@
 import { MongoBackend } from '@agendajs/mongo-backend';
-import { Agenda, exponential, type Job } from 'agenda';
+import { Agenda, exponential, InMemoryNotificationChannel, type Job } from 'agenda';
 import type { Logger } from 'pino';
 import { database } from './database.ts';
 
@@ -23,7 +23,9 @@ const STOP_WAIT_MS = 5000;
 export function createJobs(log: Logger): Jobs {
   const agenda = new Agenda({
     backend: new MongoBackend({ mongo: database(), collection: 'jobs' }),
-    processEvery: 1000,
+    // A job that this server schedules starts at once. Looking is for retries and those of a server that died.
+    notificationChannel: new InMemoryNotificationChannel(),
+    processEvery: 5000,
     defaultLockLifetime: LOCK_MS,
     removeOnComplete: true,
   });

@@ -60,13 +60,15 @@ export class Calls<Call extends CallRecord, Command> {
     const hosted = model as unknown as Model<CallRecord>;
     const { cluster } = live;
     // Without a condition on `host` the index is not used, and every call ever held is read.
-    for (const from of await hosted.distinct('host', { host: { $gt: '' }, ...UNSETTLED })) {
+    const hosts = await hosted.distinct('host', { host: { $gt: '' }, ...UNSETTLED });
+    for (const from of hosts) {
       if (cluster.draining || (await cluster.find(from))) continue;
       const orphans = await hosted.distinct('_id', { host: from, ...UNSETTLED });
       await Promise.all(
         orphans.map((id) => this.commit(live, id, { type: 'adopt', from, host: cluster.id })),
       );
     }
+    if (!hosts.includes(cluster.id)) return;
     const dueAt = { ...UNSETTLED.dueAt, $lte: secondsAfter(live.clock.now(), TIMER_HORIZON_SEC) };
     for (const call of await model.find({ host: cluster.id, dueAt }).lean<Call[]>()) this.arm(live, call);
   }

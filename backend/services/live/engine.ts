@@ -72,6 +72,7 @@ export function createEngine(
   const sweep = async (): Promise<void> => {
     await Promise.all([dates.sweep(live), rooms.sweep(live)]);
   };
+  const hasLines = (): boolean => switchboard.counts.lines > 0;
   let loops: Promise<void>[] = [];
 
   return {
@@ -82,7 +83,9 @@ export function createEngine(
       loops = [
         repeat(live, BEAT_MS, () => cluster.beat()),
         repeat(live, BEAT_MS, sweep),
-        repeat(live, ROUND_MS, () => runRounds(live)),
+        // With no line open here nobody can be paired, and a round only sees to leases and closing times.
+        repeat(live, ROUND_MS, async () => (hasLines() ? runRounds(live) : undefined)),
+        repeat(live, BEAT_MS, async () => (hasLines() ? undefined : runRounds(live))),
       ];
     },
     async drain() {
