@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions, PHONE_CONTEXT } from './e2e/support/browser.ts';
+import { launchOptions, PHONE_CONTEXT, SHORT_LIVED } from './e2e/support/browser.ts';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -13,7 +13,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE_CONTEXT,
-    launchOptions: launchOptions(),
+    launchOptions: launchOptions({ args: SHORT_LIVED }),
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

@@ -11,6 +11,9 @@ export const PHONE_CONTEXT: BrowserContextOptions = {
   permissions: ['microphone', 'camera'],
 };
 
+/** A test's page closes before V8's optimising compilers have paid for themselves. Benchmarks keep them. */
+export const SHORT_LIVED = ['--js-flags=--no-opt --no-maglev'];
+
 export interface BrowserOptions {
   /** A WAV file that the fake microphone plays in a loop, or `denied`. Without it the microphone beeps. */
   microphone?: string;

@@ -2,7 +2,7 @@ import { test as base, expect, type Browser, type BrowserContextOptions, type Pa
 import { HeadlessMember, type MemberOptions } from '../../backend/headless/HeadlessMember.ts';
 import { startServerProcess, type ServerProcess } from '../../backend/test/support/serverProcess.ts';
 import type { Env } from '../../backend/test/support/testEnv.ts';
-import { launchChromium, PHONE_CONTEXT, signedIn, type BrowserOptions } from './browser.ts';
+import { launchChromium, PHONE_CONTEXT, SHORT_LIVED, signedIn, type BrowserOptions } from './browser.ts';
 import { Guard } from './guard.ts';
 
 export { expect };
@@ -99,7 +99,10 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   openPage: async ({ browser, server, guard }, use) => {
     const opened: Pick<Browser, 'close'>[] = [];
     await use(async ({ token, url = server.url, path = '/app/', microphone, args, ...options } = {}) => {
-      const own = microphone || args ? await launchChromium({ microphone, args }) : undefined;
+      const own =
+        microphone || args
+          ? await launchChromium({ microphone, args: [...SHORT_LIVED, ...(args ?? [])] })
+          : undefined;
       const context = await (own ?? browser).newContext({
         ...PHONE_CONTEXT,
         reducedMotion: 'reduce',

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { METRO_WORKERS } from '../../scripts/run.ts';
+import { METRO_WORKERS, run } from '../../scripts/run.ts';
 import { APP_DIR, expo, scratchFolder } from './expo.ts';
 
 /** What browsers and Node have, and Hermes with Expo's polyfills does not. Nothing else would catch these. */
@@ -26,33 +26,51 @@ const webTwins = readdirSync(APP_DIR, { withFileTypes: true })
   )
   .filter((file) => /\.web\.tsx?$/.test(file));
 
-function modulesOf(platform: string): string[] {
+function fileOf(platform: string, ending: string): string {
   const folder = join(out, '_expo/static/js', platform);
-  return readdirSync(folder)
-    .filter((file) => file.endsWith('.map'))
-    .flatMap((file) => JSON.parse(readFileSync(join(folder, file), 'utf8')).sources);
+  const [name, ...others] = readdirSync(folder).filter((file) => file.endsWith(ending));
+  expect(others).toEqual([]);
+  return join(folder, name);
 }
 
-// Compiling to bytecode proves the syntax and every regular expression, but the compiler is not built for Arm Linux.
-const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+const modules: Record<string, string[]> = {};
+const modulesOf = (platform: string) =>
+  (modules[platform] ??= JSON.parse(readFileSync(fileOf(platform, '.map'), 'utf8')).sources);
+
+/** Hermes's compiler is not built for Arm Linux. */
+const HERMESC = {
+  linux: process.arch === 'x64' && 'linux64-bin/hermesc',
+  darwin: 'osx-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+}[process.platform];
+
+// Optimising would add a minute and prove no more, so the bytecode is compiled apart, without it.
+const PLAIN = ['--no-bytecode', '--no-minify', '--source-maps'];
 beforeAll(() =>
-  expo([
-    'export',
-    '-p',
-    'ios',
-    '-p',
-    'android',
-    '--source-maps',
-    ...METRO_WORKERS,
-    '--output-dir',
-    out,
-    ...bytecode,
-  ]),
+  expo(['export', '-p', 'ios', '-p', 'android', ...PLAIN, ...METRO_WORKERS, '--output-dir', out]),
 );
 
 describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   const ours = () =>
     modulesOf(platform).filter((file) => /^\/(frontend|contracts)\/(?!node_modules).*\.tsx?$/.test(file));
+
+  test.runIf(HERMESC)(
+    'compiles to bytecode, which proves its syntax and every regular expression',
+    async () => {
+      const hermesc = join(APP_DIR, '../node_modules/hermes-compiler/hermesc', HERMESC);
+      const bytecode = join(out, `${platform}.hbc`);
+      const compiled = await run([
+        hermesc,
+        '-emit-binary',
+        '-O0',
+        '-w',
+        '-out',
+        bytecode,
+        fileOf(platform, '.js'),
+      ]);
+      expect(compiled).toEqual({ ok: true, output: '' });
+    },
+  );
 
   test('takes the native side of every twin', () => {
     expect(webTwins.length).toBeGreaterThan(10);

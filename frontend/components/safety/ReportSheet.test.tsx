@@ -59,7 +59,7 @@ test('offline, the member moves on at once, and the same report goes when the se
 });
 
 test('signing out warns of a report that an earlier run left unsent, until it has gone', async () => {
-  await accountStorage.set('reports', [{ ...target, reason: 'scam', clientId: 'left' }]);
+  await accountStorage.set('reports.left', { at: 1, item: { ...target, reason: 'scam', clientId: 'left' } });
   online.set(false);
   post.mockRejectedValue(new ApiFailure(NO_ANSWER));
   renderScreen(

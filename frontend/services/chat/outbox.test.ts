@@ -1,7 +1,6 @@
 import { store } from '../../store';
 import { selectOutbox } from '../../store/outbox';
 import { breakStorage, openTab, restartSession } from '../../test/storage';
-import { accountStorage } from '../accountStorage';
 import { ApiFailure, NO_ANSWER } from '../ApiFailure';
 import { online } from '../connectivity';
 import { http } from '../http';

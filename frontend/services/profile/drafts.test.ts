@@ -1,5 +1,4 @@
 import { breakStorage, openTab, restartSession } from '../../test/storage';
-import { accountStorage } from '../accountStorage';
 import { sessionToken } from '../sessionToken';
 import { draftOf, keepDraft, restoreDrafts } from './drafts';
 
