@@ -12,8 +12,8 @@ interface Call {
   deafened: boolean;
 }
 
-/** The chime's head start on the microphone. */
-const CHIME_LEAD_MS = 200;
+/** The chime's head start on the microphone. Its second note is struck at 80 ms. */
+const CHIME_LEAD_MS = 150;
 
 /** Holds the microphone for exactly as long as a date or an audio room lasts. */
 export class CallAudio {

@@ -104,10 +104,10 @@ describe('the line', () => {
 describe('the microphone', () => {
   it('follows the chime', async () => {
     await serverSays(queued());
-    await serverSays(onDate(), 150);
+    await serverSays(onDate(), 140);
     expect(playCue).toHaveBeenCalledWith('start');
     expect(isSendingVoice()).toBe(false);
-    await pass(50);
+    await pass(10);
     expect(isSendingVoice()).toBe(true);
   });
 
