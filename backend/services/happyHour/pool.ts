@@ -1,6 +1,7 @@
 import { DATE } from '@audio-dating/contracts/limits';
 import { BlindDate } from '../../models/BlindDate.ts';
 import { Block } from '../../models/Block.ts';
+import type { LiveSeatRecord } from '../../models/LiveSeat.ts';
 import { Match } from '../../models/Match.ts';
 import { Profile } from '../../models/Profile.ts';
 import { Report } from '../../models/Report.ts';
@@ -22,9 +23,24 @@ export async function loadCandidates(userIds: string[], now: Date): Promise<Map<
   );
 }
 
-/** Those whose last date may yet have its Reveal. They keep their place until that is known. */
-export async function awaitingReveal(userIds: string[]): Promise<Set<string>> {
-  return new Set(await BlindDate.distinct('members', { members: { $in: userIds }, phase: 'withheld' }));
+/**
+ * Those whose last date may yet have its Reveal, which keeps them in their place. A Reveal that opened after they
+ * queued counts too, since it is stored a moment before it calls them in.
+ */
+export async function awaitingReveal(seats: LiveSeatRecord[], revealSeconds: number): Promise<Set<string>> {
+  const joinedAt = new Map(seats.map(({ _id, place }) => [_id, place!.joinedAt]));
+  const dates = await BlindDate.find(
+    { members: { $in: [...joinedAt.keys()] }, phase: { $in: ['withheld', 'reveal'] } },
+    'members decideBy',
+  ).lean();
+  return new Set(
+    dates.flatMap(({ members, decideBy }) =>
+      members.filter((userId) => {
+        const joined = joinedAt.get(userId);
+        return joined && (!decideBy || joined < secondsAfter(decideBy, -revealSeconds));
+      }),
+    ),
+  );
 }
 
 /** The pairs among these members who have ever dated, matched, blocked or reported, or have just failed to connect. */

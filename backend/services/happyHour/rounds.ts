@@ -39,12 +39,12 @@ async function changeAll(
   });
 }
 
-async function choose(ready: LiveSeatRecord[], now: Date): Promise<SeatPair[]> {
+async function choose(live: LiveContext, ready: LiveSeatRecord[], now: Date): Promise<SeatPair[]> {
   if (ready.length < 2) return [];
   const ids = idsOf(ready);
   const [candidates, held, barred] = await Promise.all([
     loadCandidates(ids, now),
-    awaitingReveal(ids),
+    awaitingReveal(ready, live.settings.revealSeconds),
     barredAmong(ids, now),
   ]);
   const pool = ready.filter(({ _id }) => candidates.has(_id) && !held.has(_id));
@@ -79,7 +79,7 @@ async function pairWaiting(live: LiveContext, sessionId: string, waiting: LiveSe
       live.cluster.knows(seat.device!.server) &&
       live.switchboard.hasOpenLine(seat._id),
   );
-  const pairs = await choose(ready, now);
+  const pairs = await choose(live, ready, now);
   await inBatches(pairs, (batch) => commitPairs(live, sessionId, batch));
 
   const paired = new Set(pairs.flat());

@@ -1,5 +1,6 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { moderatorOf } from '../../headless/HeadlessAccount.ts';
+import { startDate } from '../../headless/stories.ts';
 import { RATE_LIMITS } from '../../middleware/rateLimit.ts';
 import { BlindDate } from '../../models/BlindDate.ts';
 import { aFewRounds, expectNoAudio, outcome, stallableDatabase, useStage } from './stage.ts';
@@ -257,8 +258,25 @@ describe('reporting', () => {
     stage.skip(59);
     await aFewRounds();
     expect(reveals(ada, ben)).toEqual([]);
+
+    // Rounds run between the Reveal's being stored and the partner's being called in.
+    const { cluster } = stage.server.ctx;
+    const call = cluster.call.bind(cluster);
+    vi.spyOn(cluster, 'call').mockImplementation(async (host, name, ...input) => {
+      if (name === 'plan') await aFewRounds();
+      return call(host, name, ...input);
+    });
     await closeSheet();
+    expect(ben.received('date:paired')).toHaveLength(1);
     await Promise.all([ada.waitForPhase('reveal'), ben.waitForPhase('reveal')]);
+  });
+
+  test('a member who walks away from a Reveal and queues again is not held back by it', async () => {
+    const { ada, ben, dateId } = await stage.onDate();
+    await ada.must('date:leave', { dateId });
+    await ben.waitForPhase('reveal');
+    await ben.must('queue:leave');
+    expect(await startDate(ben, await stage.member())).not.toBe(dateId);
   });
 
   test('a sheet opened after the date holds back a Reveal that is still to come', async () => {
