@@ -1,21 +1,26 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { PHONE, SMALL_PHONE } from './browser.ts';
 
+const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
+
+/** Runs in the page, and describes only what fails: describing what passes would be most of the work. */
+async function violations() {
+  const found = await window.axe.run({
+    runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+    resultTypes: ['violations'],
+  });
+  return found.violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
+  );
+}
+
 /** Fails on any WCAG 2.2 A or AA violation. It tries again briefly, since a fade has poor contrast half-way. */
 export async function expectAccessible(page: Page) {
-  const violations = async () => {
-    const found = await new AxeBuilder({ page })
-      // The other way opens a second page for each check, for the sake of frames, which the apps do not have.
-      .setLegacyMode()
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-      .analyze();
-    return found.violations.flatMap(({ id, nodes }) =>
-      nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
-    );
-  };
-  await expect(async () => expect(await violations()).toEqual([])).toPass({ timeout: 15_000 });
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE);
+  await expect(async () => expect(await page.evaluate(violations)).toEqual([])).toPass({ timeout: 15_000 });
 }
 
 /** With `SCREENSHOTS=folder`, saves the page there at both phone sizes. Otherwise it does nothing. */
