@@ -55,7 +55,7 @@ declare global {
 }
 
 /** The tone that the page plays from a call during the next moment: null for silence, `other` for any other sound. */
-export function playingTone(page: Page, listenMs = LISTEN_MS) {
+function playingTone(page: Page, listenMs = LISTEN_MS) {
   return page.evaluate((ms) => window.audioProbe.listen(ms), listenMs) as Promise<Tone | 'other' | null>;
 }
 
