@@ -5,6 +5,7 @@ import type { LiveSeatRecord } from '../../models/LiveSeat.ts';
 import { Match } from '../../models/Match.ts';
 import { Profile } from '../../models/Profile.ts';
 import { Report } from '../../models/Report.ts';
+import type { Context } from '../context.ts';
 import { secondsAfter } from '../live/callRules.ts';
 import { preferencesOf } from '../profiles/access.ts';
 import type { Candidate } from './partnerSearch.ts';
@@ -27,7 +28,7 @@ export async function loadCandidates(userIds: string[], now: Date): Promise<Map<
  * Those whose last date may yet have its Reveal, which keeps them in their place. A Reveal that opened after they
  * queued counts too, since it is stored a moment before it calls them in.
  */
-export async function awaitingReveal(seats: LiveSeatRecord[], revealSeconds: number): Promise<Set<string>> {
+async function awaitingReveal(seats: LiveSeatRecord[], revealSeconds: number): Promise<Set<string>> {
   const joinedAt = new Map(seats.map(({ _id, place }) => [_id, place!.joinedAt]));
   const dates = await BlindDate.find(
     { members: { $in: [...joinedAt.keys()] }, phase: { $in: ['withheld', 'reveal'] } },
@@ -41,6 +42,21 @@ export async function awaitingReveal(seats: LiveSeatRecord[], revealSeconds: num
       }),
     ),
   );
+}
+
+/** The candidates among these waiting members who are free to start a date. */
+export async function loadPairable(
+  { settings }: Pick<Context, 'settings'>,
+  seats: LiveSeatRecord[],
+  now: Date,
+): Promise<Map<string, Candidate>> {
+  const ids = seats.map(({ _id }) => _id);
+  const [candidates, held] = await Promise.all([
+    loadCandidates(ids, now),
+    awaitingReveal(seats, settings.revealSeconds),
+  ]);
+  for (const userId of held) candidates.delete(userId);
+  return candidates;
 }
 
 /** The pairs among these members who have ever dated, matched, blocked or reported, or have just failed to connect. */

@@ -11,7 +11,7 @@ import { afterCooldown, canBePaired, toIdle } from '../live/seatRules.ts';
 import { changeSeat, withoutDeadSocket } from '../live/seats.ts';
 import { choosePairs, type Pair } from './choosePairs.ts';
 import { ENDLESS_SESSION_SEC } from './places.ts';
-import { awaitingReveal, barredAmong, loadCandidates } from './pool.ts';
+import { barredAmong, loadCandidates, loadPairable } from './pool.ts';
 import { isOpen, takeVacantLease } from './sessions.ts';
 
 /** How many writes a round has under way at once, so that it leaves the database free for a Leave. */
@@ -41,13 +41,11 @@ async function changeAll(
 
 async function choose(live: LiveContext, ready: LiveSeatRecord[], now: Date): Promise<SeatPair[]> {
   if (ready.length < 2) return [];
-  const ids = idsOf(ready);
-  const [candidates, held, barred] = await Promise.all([
-    loadCandidates(ids, now),
-    awaitingReveal(ready, live.settings.revealSeconds),
-    barredAmong(ids, now),
+  const [candidates, barred] = await Promise.all([
+    loadPairable(live, ready, now),
+    barredAmong(idsOf(ready), now),
   ]);
-  const pool = ready.filter(({ _id }) => candidates.has(_id) && !held.has(_id));
+  const pool = ready.filter(({ _id }) => candidates.has(_id));
   const positions = new Map(pool.map(({ _id }, index) => [_id, index]));
   const choosing = choosePairs(
     pool.map(({ _id }) => candidates.get(_id)!),
